@@ -1,0 +1,15 @@
+module.exports = {
+  presets: ["module:@react-native/babel-preset", "nativewind/babel"],
+  plugins: [
+    "@babel/plugin-transform-export-namespace-from",
+    [
+      "module-resolver",
+      {
+        cwd: __dirname,
+        root: ["./src"],
+        extensions: [".ts", ".tsx"],
+        alias: { "^(dev|benchmarks|__tests__)/(.+)": "./\\1/\\2" },
+      },
+    ],
+  ],
+};
