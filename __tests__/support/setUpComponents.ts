@@ -1,0 +1,11 @@
+import { ReanimatedLogLevel, configureReanimatedLogger } from "react-native-reanimated";
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -1,0 +1,4 @@
+/** The part of the standard WebCrypto API that the app calls. */
+export interface WebCrypto {
+  randomUUID: () => string;
+}
