@@ -1,5 +1,8 @@
 const ES_MODULE_PACKAGES = [
   "@exodus/bytes",
+  "@noble/hashes",
+  "@peculiar",
+  "asn1js",
   "d3-.*",
   "internmap",
   "jsonc-parser",
