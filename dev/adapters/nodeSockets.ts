@@ -1,38 +1,116 @@
 import net from "node:net";
+import { Duplex } from "node:stream";
+import nodeTls from "node:tls";
 
-import type { SocketAdapter } from "adapters/DeviceAdapters";
-import { TransportError } from "helpers/TransportError";
+import type { SocketAdapter, TlsOptions } from "adapters/DeviceAdapters";
+import { type ErrorPatterns, type SocketEvents, openSocketStream } from "adapters/openSocketStream";
 import { type ByteStream, createByteStream } from "helpers/byteStream";
-import { asBytes } from "helpers/bytes";
+import { type ByteString, asBytes } from "helpers/bytes";
 
-export const wrapNodeSocket = (socket: net.Socket): ByteStream => {
-  const { stream, emitData, emitClose } = createByteStream({
-    write: (bytes) => socket.write(bytes, "latin1"),
-    close: () => socket.destroy(),
-  });
+const NODE_ERROR_PATTERNS: ErrorPatterns = [
+  ["hostNotFound", /ENOTFOUND|EAI_/],
+  ["connectionRefused", /ECONNREFUSED/],
+  ["connectTimeout", /ETIMEDOUT/],
+  ["connectionClosed", /ECONNRESET|EPIPE/],
+  ["certificateExpired", /CERT_HAS_EXPIRED|CERT_NOT_YET_VALID/],
+  ["certificateSelfSigned", /DEPTH_ZERO_SELF_SIGNED_CERT/],
+  ["certificateNameMismatch", /ERR_TLS_CERT_ALTNAME_INVALID/],
+  ["certificateUnknownAuthority", /SELF_SIGNED_CERT_IN_CHAIN|UNABLE_TO_(GET_ISSUER|VERIFY_LEAF)/],
+  ["clientCertificateRequired", /alert (certificate|bad certificate|unknown ca)/],
+  ["tlsNotSupported", /wrong version number|packet length too long/],
+  ["invalidTlsSettings", /PEM routines|DECODER routines|asn1 encoding|key values mismatch/],
+];
+
+const toByteString = (data: Buffer): ByteString => asBytes(data.toString("latin1"));
+
+const toNodeTlsOptions = (tls: TlsOptions): nodeTls.ConnectionOptions => ({
+  // SNI cannot carry an IP address (RFC 6066 section 3).
+  servername: net.isIP(tls.serverName) ? undefined : tls.serverName,
+  checkServerIdentity: (_host, certificate) =>
+    nodeTls.checkServerIdentity(tls.serverName, certificate),
+  rejectUnauthorized: tls.verifyCertificate,
+  ca: tls.caBundle,
+  cert: tls.clientIdentity?.certificate,
+  key: tls.clientIdentity?.privateKey,
+});
+
+const createSocketSink = (socket: net.Socket): Pick<ByteStream, "write" | "close"> => ({
+  write: (bytes) => socket.write(bytes, "latin1"),
+  close: () => socket.destroy(),
+});
+
+const forwardSocketEvents = (socket: net.Socket, events: SocketEvents): void => {
   socket.setNoDelay(true);
-  socket.on("data", (data: Buffer) => emitData(asBytes(data.toString("latin1"))));
-  socket.on("error", (error) => emitClose(new TransportError("connectionClosed", error.message)));
+  socket.on("connect", events.onTcpConnect);
+  socket.on("secureConnect", events.onTlsConnect);
+  socket.on("data", (data: Buffer) => events.onData(toByteString(data)));
+  socket.on("error", (error: NodeJS.ErrnoException) =>
+    events.onError(`${error.code ?? error.name}: ${error.message}`),
+  );
+  socket.on("close", () => events.onClose());
+};
+
+/** Wraps a connected socket, such as one that a server has accepted. */
+export const wrapNodeSocket = (socket: net.Socket): ByteStream => {
+  const { stream, emitData, emitClose } = createByteStream(createSocketSink(socket));
+  socket.setNoDelay(true);
+  socket.on("data", (data: Buffer) => emitData(toByteString(data)));
+  socket.on("error", emitClose);
   socket.on("close", () => emitClose());
   return stream;
 };
 
+/** Exposes `stream` as a Node stream. A failure of `stream` goes to `onError` unchanged. */
+const toDuplex = (stream: ByteStream, onError: (error: Error) => void): Duplex => {
+  const duplex = new Duplex({
+    read: () => undefined,
+    write: (data: Buffer, _encoding, onWritten) => {
+      stream.write(toByteString(data));
+      onWritten();
+    },
+  });
+  queueMicrotask(() =>
+    stream.setListener({
+      onData: (bytes) => duplex.push(bytes, "latin1"),
+      onClose: (error) => (error ? onError(error) : duplex.push(null)),
+    }),
+  );
+  return duplex;
+};
+
 /** The socket adapter for tests, benchmarks and the preview's proxy. */
 export const nodeSockets: SocketAdapter = {
-  connect: (address, tls, signal) =>
-    new Promise((resolve, reject) => {
-      if (tls) {
-        throw new TransportError("tlsNotSupported", "nodeSockets has no TLS");
-      }
-      const socket = net.connect(address, () => {
-        signal.removeEventListener("abort", abortConnect);
-        resolve(wrapNodeSocket(socket));
-      });
-      const abortConnect = (): void => void socket.destroy(new Error("connect aborted"));
-      signal.addEventListener("abort", abortConnect);
-      socket.once("error", (error) =>
-        reject(new TransportError("connectionRefused", error.message, { ...address })),
-      );
+  connect: ({ host, port }, tls, signal) =>
+    openSocketStream({
+      tls,
+      signal,
+      errorDetails: { host, port },
+      errorPatterns: NODE_ERROR_PATTERNS,
+      createSocket: (events) => {
+        const socket = tls
+          ? nodeTls.connect({ host, port, ...toNodeTlsOptions(tls) })
+          : net.connect({ host, port });
+        forwardSocketEvents(socket, events);
+        return createSocketSink(socket);
+      },
     }),
-  startTls: () => Promise.reject(new TransportError("tlsNotSupported", "nodeSockets has no TLS")),
+
+  startTls: (stream, tls, signal) =>
+    openSocketStream({
+      tls,
+      signal,
+      errorDetails: { host: tls.serverName },
+      errorPatterns: NODE_ERROR_PATTERNS,
+      createSocket: (events) => {
+        const duplex = toDuplex(stream, events.onClose);
+        const socket = nodeTls.connect({ socket: duplex, ...toNodeTlsOptions(tls) });
+        socket.on("close", stream.close);
+        forwardSocketEvents(socket, events);
+        events.onTcpConnect();
+        return createSocketSink(socket);
+      },
+    }).catch((error: unknown) => {
+      stream.close();
+      throw error;
+    }),
 };

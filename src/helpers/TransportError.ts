@@ -13,6 +13,8 @@ export type TransportErrorCode =
   | "certificateNameMismatch"
   | "certificateUnknownAuthority"
   | "clientCertificateRequired"
+  | "clientCertificateRejected"
+  | "invalidTlsSettings"
   | "tlsNotSupported"
   | "tlsHandshakeFailed";
 
