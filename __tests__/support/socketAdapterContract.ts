@@ -25,6 +25,11 @@ const PONG = new StatusReply(asBytes("PONG"));
 
 const createSignal = () => new AbortController().signal;
 
+const waitForCloseError = async (opening: Promise<ByteStream>) => {
+  const stream = await opening;
+  return new Promise((onClose) => stream.setListener({ onData: () => undefined, onClose }));
+};
+
 /** Declares the tests that every `SocketAdapter` must pass against real servers. */
 export const describeSocketAdapter = (sockets: SocketAdapter) => {
   const cleanups: (() => unknown)[] = [];
@@ -188,7 +193,7 @@ export const describeSocketAdapter = (sockets: SocketAdapter) => {
     it("reports a missing client certificate", async () => {
       const opening = openTls(await startServer({ requiresClientCertificate: true }), buildTls());
 
-      await expect(sendPing(opening)).rejects.toMatchObject({ code: "clientCertificateRequired" });
+      expect(await waitForCloseError(opening)).toMatchObject({ code: "clientCertificateRequired" });
     });
 
     it("reports a client certificate that the server does not trust", async () => {
@@ -196,7 +201,25 @@ export const describeSocketAdapter = (sockets: SocketAdapter) => {
 
       const opening = openTls(server, buildTls({ clientIdentity: certificates.untrustedClient }));
 
-      await expect(sendPing(opening)).rejects.toMatchObject({ code: "clientCertificateRejected" });
+      expect(await waitForCloseError(opening)).toMatchObject({ code: "clientCertificateRejected" });
+    });
+
+    it("delivers the last reply, then reports that the server closed the connection", async () => {
+      const client = createClient(await openTls(await startServer(), buildTls()));
+
+      await expect(client.send(["QUIT"])).resolves.toEqual(new StatusReply(asBytes("OK")));
+
+      await waitUntil(() => client.isClosed);
+    });
+
+    it("reports a server that is killed", async () => {
+      const server = await startServer();
+      const client = createClient(await openTls(server, buildTls()));
+      await client.send(["PING"]);
+
+      await server.stop();
+
+      await expect(client.send(["PING"])).rejects.toMatchObject({ code: "connectionClosed" });
     });
 
     it("reports a server that answers in plaintext", async () => {
@@ -220,6 +243,16 @@ export const describeSocketAdapter = (sockets: SocketAdapter) => {
 
       await expect(opening).rejects.toMatchObject({ code: "tlsNotSupported" });
       await closing;
+    });
+  });
+
+  describe("connect", () => {
+    it("reports a missing client certificate to the first command", async () => {
+      const server = await startServer({ requiresClientCertificate: true });
+
+      await expect(sendPing(openDirectTls(server, buildTls()))).rejects.toMatchObject({
+        code: "clientCertificateRequired",
+      });
     });
   });
 

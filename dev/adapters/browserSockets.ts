@@ -1,4 +1,5 @@
 import type { SocketAdapter } from "adapters/DeviceAdapters";
+import { openNestedStream } from "adapters/openNestedStream";
 import {
   type BrowserMessage,
   type OpenRequest,
@@ -21,10 +22,7 @@ const openProxiedStream = (
 
     const { stream, emitData, emitClose } = createByteStream({
       write: (bytes) => sendMessage({ type: "data", base64: encodeBase64(bytes) }),
-      close: () => {
-        webSocket.close();
-        carrier?.close();
-      },
+      close: () => webSocket.close(),
     });
 
     const endStream = (error?: Error): void => {
@@ -67,7 +65,7 @@ const openProxiedStream = (
       sendMessage(request);
       carrier?.setListener({
         onData: (bytes) => sendMessage({ type: "carrierData", base64: encodeBase64(bytes) }),
-        onClose: (error) => (error ? endStream(error) : sendMessage({ type: "carrierClose" })),
+        onClose: () => sendMessage({ type: "carrierClose" }),
       });
     };
     webSocket.onmessage = (event: MessageEvent<string>) =>
@@ -85,7 +83,9 @@ export const createProxiedSockets = (openWebSocket: () => WebSocket): SocketAdap
   connect: ({ host, port }, tls, signal) =>
     openProxiedStream(openWebSocket(), { type: "connect", address: { host, port }, tls }, signal),
   startTls: (stream, tls, signal) =>
-    openProxiedStream(openWebSocket(), { type: "startTls", tls }, signal, stream),
+    openNestedStream(stream, (carrier) =>
+      openProxiedStream(openWebSocket(), { type: "startTls", tls }, signal, carrier),
+    ),
 });
 
 /** The preview's socket adapter. It reaches real servers through the page's own HTTP server. */

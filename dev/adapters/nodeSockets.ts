@@ -3,6 +3,7 @@ import { Duplex } from "node:stream";
 import nodeTls from "node:tls";
 
 import type { SocketAdapter, TlsOptions } from "adapters/DeviceAdapters";
+import { openNestedStream } from "adapters/openNestedStream";
 import { type ErrorPatterns, type SocketEvents, openSocketStream } from "adapters/openSocketStream";
 import { type ByteStream, createByteStream } from "helpers/byteStream";
 import { type ByteString, asBytes } from "helpers/bytes";
@@ -47,7 +48,8 @@ const forwardSocketEvents = (socket: net.Socket, events: SocketEvents): void => 
   socket.on("error", (error: NodeJS.ErrnoException) =>
     events.onError(`${error.code ?? error.name}: ${error.message}`),
   );
-  socket.on("close", () => events.onClose());
+  socket.on("end", events.onClose);
+  socket.on("close", events.onClose);
 };
 
 /** Wraps a connected socket, such as one that a server has accepted. */
@@ -60,8 +62,7 @@ export const wrapNodeSocket = (socket: net.Socket): ByteStream => {
   return stream;
 };
 
-/** Exposes `stream` as a Node stream. A failure of `stream` goes to `onError` unchanged. */
-const toDuplex = (stream: ByteStream, onError: (error: Error) => void): Duplex => {
+const toDuplex = (stream: ByteStream): Duplex => {
   const duplex = new Duplex({
     read: () => undefined,
     write: (data: Buffer, _encoding, onWritten) => {
@@ -69,12 +70,10 @@ const toDuplex = (stream: ByteStream, onError: (error: Error) => void): Duplex =
       onWritten();
     },
   });
-  queueMicrotask(() =>
-    stream.setListener({
-      onData: (bytes) => duplex.push(bytes, "latin1"),
-      onClose: (error) => (error ? onError(error) : duplex.push(null)),
-    }),
-  );
+  stream.setListener({
+    onData: (bytes) => duplex.push(bytes, "latin1"),
+    onClose: () => duplex.push(null),
+  });
   return duplex;
 };
 
@@ -96,21 +95,18 @@ export const nodeSockets: SocketAdapter = {
     }),
 
   startTls: (stream, tls, signal) =>
-    openSocketStream({
-      tls,
-      signal,
-      errorDetails: { host: tls.serverName },
-      errorPatterns: NODE_ERROR_PATTERNS,
-      createSocket: (events) => {
-        const duplex = toDuplex(stream, events.onClose);
-        const socket = nodeTls.connect({ socket: duplex, ...toNodeTlsOptions(tls) });
-        socket.on("close", stream.close);
-        forwardSocketEvents(socket, events);
-        events.onTcpConnect();
-        return createSocketSink(socket);
-      },
-    }).catch((error: unknown) => {
-      stream.close();
-      throw error;
-    }),
+    openNestedStream(stream, (carrier) =>
+      openSocketStream({
+        tls,
+        signal,
+        errorDetails: { host: tls.serverName },
+        errorPatterns: NODE_ERROR_PATTERNS,
+        createSocket: (events) => {
+          const socket = nodeTls.connect({ socket: toDuplex(carrier), ...toNodeTlsOptions(tls) });
+          forwardSocketEvents(socket, events);
+          events.onTcpConnect();
+          return createSocketSink(socket);
+        },
+      }),
+    ),
 };

@@ -13,8 +13,7 @@ export interface SocketEvents {
   onTlsConnect: () => void;
   onData: (bytes: ByteString) => void;
   onError: (description: string) => void;
-  /** `error` is the failure of an underlying stream, and is reported unchanged. */
-  onClose: (error?: Error) => void;
+  onClose: () => void;
 }
 
 export interface SocketRequest {
@@ -113,7 +112,7 @@ export const openSocketStream = (request: SocketRequest): Promise<ByteStream> =>
           emitData(bytes);
         },
         onError: (description) => endSocket(classifyError(description)),
-        onClose: endSocket,
+        onClose: () => endSocket(),
       });
     } catch (error) {
       endSocket(classifyError(String(error)));

@@ -12,6 +12,7 @@ export type TransportErrorCode =
   | "certificateSelfSigned"
   | "certificateNameMismatch"
   | "certificateUnknownAuthority"
+  | "certificateLifetimeTooLong"
   | "clientCertificateRequired"
   | "clientCertificateRejected"
   | "invalidTlsSettings"
