@@ -1,6 +1,7 @@
 module.exports = {
   presets: ["module:@react-native/babel-preset", "nativewind/babel"],
   plugins: [
+    "@babel/plugin-transform-class-static-block",
     "@babel/plugin-transform-export-namespace-from",
     [
       "module-resolver",
