@@ -83,15 +83,13 @@ export interface Classification {
 
 const findDanger = (command: readonly ByteString[]): Danger | undefined => {
   const names = [toKeyword(command[0]), getSubcommandName(command)];
-  const [name, effect] = DANGEROUS_COMMANDS.find((entry) => names.includes(entry[0])) ?? [];
-  if (
-    !name ||
-    !effect ||
-    (effect === "deleteKeys" && command.length - 1 <= MAX_UNCONFIRMED_KEY_COUNT)
-  ) {
+  const entry = DANGEROUS_COMMANDS.find(([name]) => names.includes(name));
+  if (!entry) {
     return undefined;
   }
-  return { effect, commandName: name.toUpperCase() };
+  const [name, effect] = entry;
+  const isSmallDelete = effect === "deleteKeys" && command.length - 1 <= MAX_UNCONFIRMED_KEY_COUNT;
+  return isSmallDelete ? undefined : { effect, commandName: name.toUpperCase() };
 };
 
 const findRefusal = (

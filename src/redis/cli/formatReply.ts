@@ -3,7 +3,7 @@ import { sliceAtCharacterBoundary, toDisplayText } from "helpers/displayText";
 import { escapeBytes } from "redis/cli/quote";
 import { type ReplyOutput, SEGMENT_LENGTH, countSegments } from "redis/cli/replyOutput";
 import { ReplyError } from "redis/errors";
-import { type Reply, StatusReply, TruncatedString, getRetainedBytes } from "redis/reply";
+import { type Reply, StatusReply, type TruncatedString, getRetainedBytes } from "redis/reply";
 
 export type LineType = "string" | "integer" | "status" | "error" | "empty" | "heading";
 
