@@ -158,7 +158,7 @@ COPY hash hash-copy
 DUMP b
 OBJECT ENCODING set
 OBJECT HELP
-KEYS hash-*
+KEYS hash-c*
 DEL a b 1 2 3 4 5 6 7 8 9
 DBSIZE
 GET list
