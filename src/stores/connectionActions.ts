@@ -8,6 +8,7 @@ import {
   getConnectionSettings,
   hasSameTarget,
 } from "services/connections/connection";
+import { getCopyName } from "services/connections/getCopyName";
 import type { RecordStore } from "stores/createRecordStore";
 import type { SessionsStore } from "stores/sessionsStore";
 
@@ -19,8 +20,8 @@ export interface ConnectionActions {
     secretChanges: SecretChanges,
     previous?: Connection,
   ) => Promise<void>;
-  /** Saves a copy of `connection` under `name`, without its secrets. */
-  duplicateConnection: (connection: Connection, name: string) => Promise<void>;
+  /** Saves a copy of `connection` under a free name, without its secrets. */
+  duplicateConnection: (connection: Connection) => Promise<void>;
   /** Closes the connection's session, and deletes it with its secrets and history. */
   deleteConnection: (connectionId: string) => Promise<void>;
 }
@@ -45,8 +46,11 @@ export const createConnectionActions = (
 
   return {
     saveConnection,
-    duplicateConnection: (connection, name) =>
-      saveConnection({ ...getConnectionSettings(connection), name, sshKey: undefined }, {}),
+    duplicateConnection: (connection) => {
+      const takenNames = connections.getState().value.map((saved) => saved.name);
+      const name = getCopyName(connection.name, takenNames);
+      return saveConnection({ ...getConnectionSettings(connection), name, sshKey: undefined }, {});
+    },
     deleteConnection: async (connectionId) => {
       sessions.getState().discard(connectionId);
       connections.setState({ value: await repository.remove(connectionId) });

@@ -2,6 +2,7 @@ import type { Session } from "services/sessions/Session";
 import type { AppContext } from "stores/appContext";
 import type { HistoryStore } from "stores/historyStore";
 import { type KeyBrowserStore, createKeyBrowserStore } from "stores/keyBrowserStore";
+import { type KeyDetailStore, createKeyDetailStore } from "stores/keyDetailStore";
 import { type KeyEvents, createKeyEvents } from "stores/keyEvents";
 import { type MonitorStore, createMonitorStore } from "stores/monitorStore";
 import { type PubSubStore, createPubSubStore } from "stores/pubSubStore";
@@ -20,6 +21,7 @@ export interface SessionContext extends AppContext {
 
 export interface SessionStores extends SessionContext {
   keyBrowser: KeyBrowserStore;
+  keyDetail: KeyDetailStore;
   terminal: TerminalStore;
   pubSub: PubSubStore;
   monitor: MonitorStore;
@@ -33,6 +35,7 @@ export const createSessionStores = (
   return {
     ...context,
     keyBrowser,
+    keyDetail: createKeyDetailStore(context),
     terminal: createTerminalStore(context, () => keyBrowser.getState().getLoadedKeyNames()),
     pubSub: createPubSubStore(context),
     monitor: createMonitorStore(context),

@@ -1,8 +1,9 @@
 import { type StoreApi, createStore } from "zustand/vanilla";
 
 export interface Toast {
-  message: string;
-  tone: "success" | "error";
+  kind: "success" | "error";
+  title: string;
+  message?: string;
 }
 
 export type ToastStore = StoreApi<{ toast: Toast | undefined }>;

@@ -1,0 +1,25 @@
+import { createRoot } from "react-dom/client";
+import { TextInput } from "react-native";
+
+import { App } from "components/App";
+import { browserSockets } from "dev/adapters/browserSockets";
+import { createPreviewDevice } from "dev/preview/previewDevice";
+
+// @gorhom/bottom-sheet calls this function, which react-native-web does not define.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+const startPreview = async (): Promise<void> => {
+  if (new URLSearchParams(location.search).has("empty")) {
+    sessionStorage.clear();
+  }
+  const device = createPreviewDevice(browserSockets);
+  // The end-to-end tests control the device through this property.
+  Object.assign(window, { previewDevice: device });
+
+  // Text is measured when it is first laid out, so the fonts must be there by then.
+  await Promise.all([...document.fonts].map((font) => font.load()));
+  const rootElement = document.getElementById("root") ?? document.body;
+  createRoot(rootElement).render(<App deviceAdapters={device.adapters} />);
+};
+
+void startPreview();

@@ -1,0 +1,1 @@
+export const MonitorScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const NewKeyScreen = (): null => null;
