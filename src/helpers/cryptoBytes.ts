@@ -8,6 +8,7 @@ import {
 import type { CryptoAlgorithm, CryptoKey, HashName, KeyUsage, WebCrypto } from "helpers/webCrypto";
 
 export const AES_BLOCK_LENGTH = 16;
+export const GCM_IV_LENGTH = 12;
 
 export const fromArrayBuffer = (buffer: ArrayBuffer): ByteString =>
   fromUint8Array(new Uint8Array(buffer));

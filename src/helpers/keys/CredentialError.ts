@@ -18,7 +18,7 @@ export type CredentialErrorCode =
   | "keyAsCertificate"
   | "malformedCertificate"
   | "sshKeyAsTlsKey"
-  | "tlsKeyNotRsa"
+  | "ed25519TlsKey"
   | "keyCertificateMismatch";
 
 /** A pasted key or certificate that cannot be used. */

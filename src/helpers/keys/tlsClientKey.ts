@@ -12,13 +12,14 @@ export interface TlsClientKeyOptions {
   certificate?: string | undefined;
 }
 
-const hasModulus = (certificate: string, modulus: string): boolean => {
+/** `publicNumber` is the RSA modulus or the x coordinate, either of which identifies a key. */
+const hasPublicNumber = (certificate: string, publicNumber: string): boolean => {
   const [leafBlock] = findCertificateBlocks(certificate);
   const { subjectPublicKey } = parseCertificate(leafBlock).tbsCertificate.subjectPublicKeyInfo;
-  return fromArrayBuffer(subjectPublicKey).includes(decodeBase64Url(modulus));
+  return fromArrayBuffer(subjectPublicKey).includes(decodeBase64Url(publicNumber));
 };
 
-/** Returns the key in `text` as unencrypted PKCS#8 PEM. The native sockets accept only RSA keys. */
+/** Returns the key in `text` as unencrypted PKCS#8 PEM. Phones cannot use Ed25519 for TLS. */
 export const normalizeTlsClientKey = async (
   crypto: WebCrypto,
   text: string,
@@ -29,10 +30,10 @@ export const normalizeTlsClientKey = async (
     throw new CredentialError("sshKeyAsTlsKey", "text is an OpenSSH key");
   }
   const { pkcs8, jwk } = await parsePemPrivateKey(crypto, block, passphrase);
-  if (jwk.n === undefined) {
-    throw new CredentialError("tlsKeyNotRsa", `kty ${String(jwk.kty)} is not RSA`);
+  if (jwk.kty === "OKP") {
+    throw new CredentialError("ed25519TlsKey", "key is neither RSA nor ECDSA");
   }
-  if (certificate && !hasModulus(certificate, jwk.n)) {
+  if (certificate && !hasPublicNumber(certificate, jwk.n ?? jwk.x ?? "")) {
     throw new CredentialError("keyCertificateMismatch", "certificate has another public key");
   }
   return encodePem(PKCS8_LABEL, pkcs8);

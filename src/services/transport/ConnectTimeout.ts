@@ -17,6 +17,11 @@ export class ConnectTimeout {
     return this.controller.signal;
   }
 
+  /** The running time so far, which excludes pauses. Valid only outside `pauseDuring`. */
+  get elapsedMs(): number {
+    return CONNECT_TIMEOUT_MS - this.remainingMs + (Date.now() - this.resumeTime);
+  }
+
   /** Runs `action`, such as a question to the user, without counting its time. */
   async pauseDuring<Result>(action: () => Promise<Result>): Promise<Result> {
     clearTimeout(this.timer);

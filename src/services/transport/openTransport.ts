@@ -1,10 +1,14 @@
 import type { DeviceAdapters, TlsOptions } from "adapters/DeviceAdapters";
+import { hasErrorCode } from "helpers/AppError";
 import { TransportError } from "helpers/TransportError";
 import type { ByteStream } from "helpers/byteStream";
 import type { ConnectionSecrets } from "services/connections/ConnectionRepository";
 import type { ConnectionSettings } from "services/connections/connection";
 import type { ConnectTimeout } from "services/transport/ConnectTimeout";
+import { type SshContext, openSshTunnel } from "services/transport/sshTunnel";
+import { SshError } from "ssh/SshError";
 
+/** Behind SSH, "tcp" is the connection from the SSH server to Redis. */
 export type ConnectStep = "ssh" | "tcp" | "tls" | "ping";
 
 /** Wraps one step of a connection attempt, so that the caller can time it. */
@@ -46,17 +50,57 @@ const getTlsOptions = ({ settings, secrets }: TransportRequest): TlsOptions | un
   };
 };
 
+const openDirectTransport = ({ sockets }: DeviceAdapters, request: TransportRequest): Transport => {
+  const { host, port } = request.settings;
+  const tls = getTlsOptions(request);
+  return {
+    openStream: (signal) =>
+      request.runStep(tls ? "tls" : "tcp", () => sockets.connect({ host, port }, tls, signal)),
+    close: () => undefined,
+  };
+};
+
+const openTunnelTransport = async (
+  context: SshContext,
+  request: TransportRequest,
+): Promise<Transport> => {
+  const { settings, runStep } = request;
+  const tls = getTlsOptions(request);
+  const tunnel = await runStep("ssh", () => openSshTunnel(context, request));
+  const target = { host: settings.host, port: settings.port };
+
+  const openChannel = async (signal: AbortSignal): Promise<ByteStream> => {
+    try {
+      return await tunnel.openChannel(target, signal);
+    } catch (error) {
+      // The SSH server stays silent while a firewall drops its packets to the target.
+      if (request.timeout.hasExpired && hasErrorCode(error, "aborted")) {
+        throw new SshError("targetUnreachable", "no reply to the channel open", target);
+      }
+      throw error;
+    }
+  };
+
+  return {
+    openStream: async (signal) => {
+      const channel = await runStep("tcp", () => openChannel(signal));
+      return tls
+        ? runStep("tls", () => context.adapters.sockets.startTls(channel, tls, signal))
+        : channel;
+    },
+    close: () => tunnel.close(),
+  };
+};
+
 export const createTransportOpener =
-  ({ sockets, network }: DeviceAdapters): TransportOpener =>
+  (context: SshContext): TransportOpener =>
   async (request) => {
-    const { host, port } = request.settings;
-    if (!LOOPBACK_HOST.test(host) && (await network.isOffline())) {
+    const { sshEnabled, sshHost = "", host } = request.settings;
+    const firstHost = sshEnabled ? sshHost : host;
+    if (!LOOPBACK_HOST.test(firstHost) && (await context.adapters.network.isOffline())) {
       throw new TransportError("noNetwork", "device has no network");
     }
-    const tls = getTlsOptions(request);
-    return {
-      openStream: (signal) =>
-        request.runStep(tls ? "tls" : "tcp", () => sockets.connect({ host, port }, tls, signal)),
-      close: () => undefined,
-    };
+    return sshEnabled
+      ? openTunnelTransport(context, request)
+      : openDirectTransport(context.adapters, request);
   };

@@ -1,13 +1,18 @@
 /** Encryption of an OpenSSH private key file (OpenSSH's PROTOCOL.key sections 2 and 3). */
 import { type ByteString, encodeUtf8, toUint8Array } from "helpers/bytes";
-import { AES_BLOCK_LENGTH, decryptBytes, fromArrayBuffer, importRawKey } from "helpers/cryptoBytes";
+import {
+  AES_BLOCK_LENGTH,
+  GCM_IV_LENGTH,
+  decryptBytes,
+  fromArrayBuffer,
+  importRawKey,
+} from "helpers/cryptoBytes";
 import { CredentialError, requirePassphrase, runWithErrorCode } from "helpers/keys/CredentialError";
 import type { WebCrypto } from "helpers/webCrypto";
 import { type DerivationControls, deriveBcryptKey } from "ssh/keys/bcryptPbkdf";
 import { WireReader, concatBytes, sliceBytes } from "ssh/wire";
 
 const AES_CIPHER_NAME = /^aes(128|192|256)-(ctr|cbc|gcm)(?:@openssh\.com)?$/;
-const GCM_IV_LENGTH = 12;
 const MAX_ROUND_COUNT = 1000;
 
 export interface KeyDecryptionOptions extends DerivationControls {

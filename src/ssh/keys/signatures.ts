@@ -36,14 +36,14 @@ export const SIGNATURE_ALGORITHMS: readonly SignatureAlgorithm[] = [
     parameters: { name: "ECDSA", namedCurve, hash },
   })),
   {
-    name: "rsa-sha2-512",
-    keyFormat: RSA_KEY_FORMAT,
-    parameters: { name: "RSASSA-PKCS1-v1_5", hash: "SHA-512" },
-  },
-  {
     name: "rsa-sha2-256",
     keyFormat: RSA_KEY_FORMAT,
     parameters: { name: "RSASSA-PKCS1-v1_5", hash: "SHA-256" },
+  },
+  {
+    name: "rsa-sha2-512",
+    keyFormat: RSA_KEY_FORMAT,
+    parameters: { name: "RSASSA-PKCS1-v1_5", hash: "SHA-512" },
   },
 ];
 

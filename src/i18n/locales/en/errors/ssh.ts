@@ -8,13 +8,13 @@ const credential: ErrorTexts<CredentialErrorCode> = {
     message: "Copy it again, from the BEGIN line through the END line.",
   },
   noPrivateKey: {
-    title: "This isn't a private key",
+    title: "This isn’t a private key",
     message: "Paste the contents of the key file, including its BEGIN and END lines.",
   },
   publicKey: {
     title: "This is a public key",
     message:
-      "Paste the private key instead. It's usually the file of the same name without “.pub”.",
+      "Paste the private key instead. It’s usually the file of the same name without “.pub”.",
   },
   puttyKey: {
     title: "This is a PuTTY key",
@@ -22,7 +22,7 @@ const credential: ErrorTexts<CredentialErrorCode> = {
   },
   hardwareKey: {
     title: "This key needs its hardware token",
-    message: "Keyloft can't use security keys. Paste an Ed25519, ECDSA or RSA key instead.",
+    message: "Keyloft can’t use security keys. Paste an Ed25519, ECDSA or RSA key instead.",
   },
   certificateAsKey: {
     title: "This is a certificate",
@@ -33,11 +33,11 @@ const credential: ErrorTexts<CredentialErrorCode> = {
     message: "A line may be missing or changed. Copy the whole key again.",
   },
   unsupportedKeyType: {
-    title: "This type of key isn't supported",
+    title: "This type of key isn’t supported",
     message: "Use an Ed25519, RSA or ECDSA (P-256, P-384 or P-521) key.",
   },
   unsupportedEncryption: {
-    title: "The key's encryption isn't supported",
+    title: "The key’s encryption isn’t supported",
     message: "Encrypt it again with AES, using “ssh-keygen -p” or “openssl pkey -aes256”.",
   },
   tooManyRounds: {
@@ -46,12 +46,12 @@ const credential: ErrorTexts<CredentialErrorCode> = {
   },
   passphraseRequired: {
     title: "This key needs its passphrase",
-    message: "Enter the passphrase to unlock the key. It isn't saved.",
+    message: "Enter the passphrase to unlock the key. It isn’t saved.",
   },
   wrongPassphrase: { title: "Wrong passphrase", message: "Check the passphrase and try again." },
-  cancelled: { title: "The key wasn't unlocked", message: "Unlocking was cancelled. Try again." },
+  cancelled: { title: "The key wasn’t unlocked", message: "Unlocking was cancelled. Try again." },
   noCertificate: {
-    title: "This isn't a certificate",
+    title: "This isn’t a certificate",
     message: "Paste the contents of the PEM file, starting at BEGIN CERTIFICATE.",
   },
   keyAsCertificate: {
@@ -66,24 +66,24 @@ const credential: ErrorTexts<CredentialErrorCode> = {
     title: "This is an SSH key",
     message: "Paste the private key that was issued with the client certificate.",
   },
-  tlsKeyNotRsa: {
-    title: "The client key must be RSA",
-    message: "Ask for a client certificate with an RSA key.",
+  ed25519TlsKey: {
+    title: "Ed25519 client keys aren’t supported",
+    message: "Ask for a client certificate with an RSA or ECDSA key.",
   },
   keyCertificateMismatch: {
-    title: "The key doesn't match the certificate",
+    title: "The key doesn’t match the certificate",
     message: "Paste the private key that was issued with this client certificate.",
   },
 };
 
 const ssh: ErrorTexts<SshErrorCode> = {
   notSshServer: {
-    title: "This isn't an SSH server",
+    title: "This isn’t an SSH server",
     message: "Something else answered. Check the SSH host and port.",
   },
   protocolError: {
     title: "SSH tunnel failed",
-    message: "The SSH server sent data that the app can't read. Try again.",
+    message: "The SSH server sent data that the app can’t read. Try again.",
   },
   packetTooLarge: {
     title: "SSH tunnel closed",
@@ -101,23 +101,23 @@ const ssh: ErrorTexts<SshErrorCode> = {
       "The server and Keyloft share no algorithm. Ask its administrator to enable one of these: {{supported}}.",
   },
   badHostSignature: {
-    title: "The SSH server couldn't prove its identity",
+    title: "The SSH server couldn’t prove its identity",
     message:
-      "Its signature doesn't match its host key. Someone may be intercepting the connection.",
+      "Its signature doesn’t match its host key. Someone may be intercepting the connection.",
   },
   weakHostKey: {
     title: "The SSH host key is too weak",
     message:
-      "The server's RSA key has {{bitCount}} bits. Ask its administrator for an Ed25519 key, or an RSA key of 2048 bits or more.",
+      "The server’s RSA key has {{bitCount}} bits. Ask its administrator for an Ed25519 key, or an RSA key of 2048 bits or more.",
   },
   hostKeyRejected: {
     title: "SSH host key not trusted",
-    message: "Your login wasn't sent. Connect again to review the fingerprint.",
+    message: "Your login wasn’t sent. Connect again to review the fingerprint.",
   },
   hostKeyChanged: {
     title: "SSH host key has changed",
     message:
-      "The connection was refused. Confirm the new fingerprint with the server's administrator, then connect again.",
+      "The connection was refused. Confirm the new fingerprint with the server’s administrator, then connect again.",
   },
   incompleteLogin: {
     title: "SSH login is incomplete",
@@ -134,11 +134,11 @@ const ssh: ErrorTexts<SshErrorCode> = {
   keyRejected: {
     title: "SSH login failed",
     message:
-      "The server refused the key for {{user}}. Check the SSH user, and that the key is in that user's authorized_keys.",
+      "The server refused the key for {{user}}. Check the SSH user, and that the key is in that user’s authorized_keys.",
   },
   answerRejected: {
     title: "SSH verification failed",
-    message: "The server didn't accept your answer. Connect again with a new code.",
+    message: "The server didn’t accept your answer. Connect again with a new code.",
   },
   loginCancelled: {
     title: "SSH login cancelled",
@@ -150,14 +150,14 @@ const ssh: ErrorTexts<SshErrorCode> = {
       "The server asks for: {{methods}}. Keyloft logs in with a password or a private key; check which one this connection uses.",
   },
   forwardingProhibited: {
-    title: "SSH server doesn't allow this tunnel",
+    title: "SSH server doesn’t allow this tunnel",
     message:
-      "You're logged in, but forwarding to {{host}}:{{port}} is prohibited. Ask its administrator to check AllowTcpForwarding and PermitOpen.",
+      "You’re logged in, but forwarding to {{host}}:{{port}} is prohibited. Ask its administrator to check AllowTcpForwarding and PermitOpen.",
   },
   targetUnreachable: {
-    title: "SSH server can't reach Redis",
+    title: "SSH server can’t reach Redis",
     message:
-      "You're logged in, but {{host}}:{{port}} didn't answer. Enter the host and port as the SSH server sees them.",
+      "You’re logged in, but {{host}}:{{port}} didn’t answer. Enter the host and port as the SSH server sees them.",
   },
   disconnected: { title: "SSH server ended the connection", message: "It said: “{{reason}}”" },
   connectionLost: {

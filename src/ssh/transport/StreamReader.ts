@@ -1,0 +1,80 @@
+import { MEGABYTE } from "config/limits";
+import type { ByteStream } from "helpers/byteStream";
+import type { ByteString } from "helpers/bytes";
+import { SshError, createProtocolError } from "ssh/SshError";
+import { concatBytes, sliceBytes } from "ssh/wire";
+
+/** Channel windows keep a conforming server far below this, also while the user is deciding. */
+export const MAX_BUFFERED_LENGTH = 32 * MEGABYTE;
+
+/** Turns the events of a `ByteStream` into reads of an exact length, one read at a time. */
+export class StreamReader {
+  private chunks: ByteString[] = [];
+  private bufferedLength = 0;
+  private endError: Error | undefined;
+  private resumeRead: (() => void) | undefined;
+
+  constructor(private readonly stream: ByteStream) {
+    stream.setListener({
+      onData: (bytes) => this.appendChunk(bytes),
+      onClose: (error) =>
+        this.endReads(new SshError("connectionLost", error?.message ?? "server closed the stream")),
+    });
+  }
+
+  /** Rejects when the stream ends before `length` bytes have arrived. */
+  async read(length: number): Promise<ByteString> {
+    while (this.bufferedLength < length) {
+      if (this.endError) {
+        throw this.endError;
+      }
+      await new Promise<void>((resolve) => {
+        this.resumeRead = resolve;
+      });
+    }
+    return this.takeBytes(length);
+  }
+
+  /** Closes the stream, discards what is buffered, and rejects reads with `error`. */
+  close(error: Error): void {
+    this.stream.close();
+    this.chunks = [];
+    this.bufferedLength = 0;
+    this.endReads(error);
+  }
+
+  private appendChunk(bytes: ByteString): void {
+    this.chunks.push(bytes);
+    this.bufferedLength += bytes.length;
+    if (this.bufferedLength > MAX_BUFFERED_LENGTH) {
+      const message = `bufferedLength ${this.bufferedLength} exceeds MAX_BUFFERED_LENGTH ${MAX_BUFFERED_LENGTH}`;
+      this.close(createProtocolError(message));
+    }
+    this.resumeRead?.();
+  }
+
+  private endReads(error: Error): void {
+    this.endError ??= error;
+    this.resumeRead?.();
+  }
+
+  private takeBytes(length: number): ByteString {
+    const parts: ByteString[] = [];
+    let missingLength = length;
+    for (
+      let chunk = this.chunks[0];
+      chunk !== undefined && missingLength > 0;
+      chunk = this.chunks[0]
+    ) {
+      parts.push(sliceBytes(chunk, 0, missingLength));
+      if (chunk.length > missingLength) {
+        this.chunks[0] = sliceBytes(chunk, missingLength);
+      } else {
+        this.chunks.shift();
+      }
+      missingLength -= chunk.length;
+    }
+    this.bufferedLength -= length;
+    return concatBytes(...parts);
+  }
+}
