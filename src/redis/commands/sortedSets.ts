@@ -27,15 +27,16 @@ const parseRows = (elements: Reply[]): SortedSetRow[] =>
   parsePairs(elements).map(([member, score]) => createRow(member, parseScore(expectBytes(score))));
 
 /** The server's order: by score, then by the member's bytes. */
-const compareRows = (left: SortedSetRow, right: SortedSetRow): number => {
-  if (left.score !== right.score) {
-    return parseScore(left.score) - parseScore(right.score);
-  }
-  return left.id < right.id ? -1 : 1;
-};
+const compareRanks = (left: SortedSetRow, right: SortedSetRow): number =>
+  left.score === right.score
+    ? Number(left.id > right.id) - Number(left.id < right.id)
+    : parseScore(left.score) - parseScore(right.score);
 
-const sortRows = ({ query }: SortedSet, rows: readonly SortedSetRow[]): SortedSetRow[] =>
-  [...rows].sort((left, right) => compareRows(left, right) * (query.isReversed ? -1 : 1));
+const compareRows = ({ query }: SortedSet, left: SortedSetRow, right: SortedSetRow): number =>
+  query.isReversed ? compareRanks(right, left) : compareRanks(left, right);
+
+const sortRows = (sortedSet: SortedSet, rows: readonly SortedSetRow[]): SortedSetRow[] =>
+  [...rows].sort((left, right) => compareRows(sortedSet, left, right));
 
 const rankReader = createRangeReader<"zset">({
   buildCommand: ({ key, query }, startOffset, endOffset) => [
@@ -69,11 +70,13 @@ const replaceRows = (sortedSet: SortedSet, rows: readonly SortedSetRow[]): Sorte
 
 /** Puts `row` at its rank, unless that rank is in a page that has not been loaded. */
 const insertRow = (sortedSet: SortedSet, row: SortedSetRow): SortedSet => {
-  const rows = sortRows(sortedSet, [...omitRow(sortedSet.rows, row.id), row]);
+  const otherRows = omitRow(sortedSet.rows, row.id);
+  const lastRow = sortedSet.rows.at(-1);
   const hasUnloadedRanks = !sortedSet.query.pattern && sortedSet.cursor !== null;
-  const isBeyondLoadedRanks =
-    hasUnloadedRanks && sortRows(sortedSet, [...sortedSet.rows.slice(-1), row]).at(-1) === row;
-  return replaceRows(sortedSet, isBeyondLoadedRanks ? omitRow(rows, row.id) : rows);
+  if (hasUnloadedRanks && (!lastRow || compareRows(sortedSet, row, lastRow) > 0)) {
+    return replaceRows(sortedSet, otherRows);
+  }
+  return replaceRows(sortedSet, sortRows(sortedSet, [...otherRows, row]));
 };
 
 /** Throws "memberExists" instead of changing the score of an existing member. */

@@ -4,12 +4,14 @@ import type { Command, CommandSender } from "redis/command";
 import { ConflictError, createTypeError } from "redis/commands/WriteError";
 import { runConditionalWrite } from "redis/commands/conditionalWrite";
 import { requireType } from "redis/commands/precondition";
+import { ReplyError } from "redis/errors";
 import {
   type BulkString,
   type Reply,
   TruncatedString,
   expectBulkString,
   expectInteger,
+  expectStatus,
   getRetainedBytes,
 } from "redis/reply";
 
@@ -50,8 +52,12 @@ export const saveString = async (
     commands: [command],
     writeWithoutScript: async () => {
       // With GET, SET refuses a key of another type instead of replacing it.
-      if ((await sender.send([...command, "GET"])) === null) {
+      const [reply, typeReply] = await sender.pipeline([[...command, "GET"], ["TYPE", key]]);
+      if (reply === null) {
         throw createTypeError("none", "string");
+      }
+      if (reply instanceof ReplyError) {
+        throw reply.code === "wrongType" ? createTypeError(expectStatus(typeReply), "string") : reply;
       }
     },
   });

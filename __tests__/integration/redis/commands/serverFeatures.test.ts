@@ -1,0 +1,150 @@
+import { KEY, createTestHelpers } from "__tests__/support/commandLayer/context";
+import { NEW_KEY_CONTENTS } from "__tests__/support/commandLayer/fixtures";
+import { SCRIPTING_MODES, setUpCommandLayer } from "__tests__/support/commandLayer/realServer";
+import { waitUntil } from "__tests__/support/waitUntil";
+import { MAX_VALUE_LENGTH, MEGABYTE } from "config/limits";
+import { SAMPLE_COMMANDS } from "dev/sampleData";
+import { findFreePort } from "dev/servers/processes";
+import { renameKey, setKeyTtl } from "redis/commands/keyActions";
+import { StatusReply } from "redis/reply";
+import { asBytes } from "helpers/bytes";
+import { createKey } from "redis/commands/createKey";
+import { saveHashField } from "redis/commands/hashes";
+import { openKey } from "redis/commands/openKey";
+import { ReplyError } from "redis/errors";
+import { fetchInfo } from "redis/serverInfo";
+
+const NEW = asBytes("new");
+/** A node also listens on its port plus 10,000. */
+const MAX_CLUSTER_NODE_PORT = 55_535;
+
+describe.each(SCRIPTING_MODES)("hash field TTLs with $mode", ({ hasScripting }) => {
+  const context = setUpCommandLayer(hasScripting);
+  const { run, openCollection, raceWrite } = createTestHelpers(context);
+
+  const hasCommand = async (name: string) => (await run("COMMAND INFO", name))[0] !== null;
+
+  /** Gives the field a TTL, or the key on a server without field TTLs; returns a reader of it. */
+  const seedExpiringField = async () => {
+    await run("HSET key field old");
+    if (await hasCommand("HEXPIRE")) {
+      await run("HEXPIRE key 1000 FIELDS 1 field");
+      return async () => (await run("HTTL key FIELDS 1 field"))[0];
+    }
+    await run("EXPIRE key 1000");
+    return () => run("TTL key");
+  };
+
+  const saveField = async (sender = context.sender) => {
+    const hash = await openCollection("hash");
+    await saveHashField(sender, hash, hash.rows[0], NEW);
+  };
+
+  it("keeps the TTL of a saved field", async () => {
+    const readTtl = await seedExpiringField();
+    await saveField();
+    expect(await run("HGET key field")).toBe(NEW);
+    expect(await readTtl()).toBeGreaterThan(900);
+  });
+
+  it("keeps the TTL of a saved field without HSETEX", async () => {
+    const readTtl = await seedExpiringField();
+    await context.setUserRules(...((await hasCommand("HSETEX")) ? ["-hsetex"] : []));
+    await saveField();
+    expect(await run("HGET key field")).toBe(NEW);
+    expect(await readTtl()).toBeGreaterThan(900);
+  });
+
+  it("saves a field only if it may restore the TTL", async () => {
+    const readTtl = await seedExpiringField();
+    const hasFieldTtls = await hasCommand("HPEXPIREAT");
+    await context.setUserRules("-@write", "+hset");
+    const errorCode = await saveField().catch((error) => error.code);
+    expect(errorCode).toBe(hasFieldTtls ? "noPermission" : undefined);
+    expect(await run("HGET key field")).toBe(hasFieldTtls ? "old" : NEW);
+    expect(await readTtl()).toBeGreaterThan(900);
+  });
+
+  it("does not recreate a key that is deleted after the comparison", async () => {
+    await run("HSET key field old");
+    const save = saveField(raceWrite("HSETEX", "DEL key"));
+    await expect(save).rejects.toMatchObject({ code: "keyGone" });
+    expect(await run("EXISTS key")).toBe(0);
+  });
+});
+
+describe("a cluster node with scripting denied", () => {
+  const options = { port: Infinity, serverArguments: ["--cluster-enabled", "yes"] };
+  beforeAll(async () => {
+    while (options.port > MAX_CLUSTER_NODE_PORT) {
+      options.port = await findFreePort();
+    }
+  });
+  const context = setUpCommandLayer(false, options);
+  const { run } = createTestHelpers(context);
+
+  it("creates collections with and without a hash tag", async () => {
+    await run("CLUSTER ADDSLOTS", ...Array(16_384).keys());
+    await waitUntil(async () => String(await run("CLUSTER INFO")).includes("cluster_state:ok"));
+    await createKey(context.sender, asBytes("cart:1"), NEW_KEY_CONTENTS[1], 1000);
+    await createKey(context.sender, asBytes("cart:{2}"), NEW_KEY_CONTENTS[1], 1000);
+    expect(await run("DBSIZE")).toBe(2);
+  });
+});
+
+describe("opening keys on a real server", () => {
+  const context = setUpCommandLayer(true);
+  const { run, openCollection } = createTestHelpers(context);
+
+  const readOutputByteCount = async () =>
+    Number((await fetchInfo(context.otherClient, "STATS")).get("total_net_output_bytes").value);
+
+  it("transfers about 1 MB of a 100 MB string", async () => {
+    await run("SETRANGE key", 100 * MEGABYTE - 1, "x");
+    const initialByteCount = await readOutputByteCount();
+    const { content } = await openKey(context.sender, KEY, "string");
+    expect(content).toMatchObject({ value: { length: 100 * MEGABYTE } });
+    expect((await readOutputByteCount()) - initialByteCount).toBeLessThan(MAX_VALUE_LENGTH * 1.1);
+  });
+
+  it("reads one page of a hash with 1,000,000 fields", async () => {
+    await run("EVAL", "for i = 1, 1000000 do redis.call('HSET', KEYS[1], i, i) end", 1, KEY);
+    const hash = await openCollection("hash");
+    expect(hash.length).toBe(1_000_000);
+    expect(hash.rows.length).toBeLessThan(200);
+  });
+
+  /** Creates a vector set, or a set that TYPE reports as one on a server without that type. */
+  const seedVectorSet = async () => {
+    if ((await run("COMMAND INFO VADD"))[0] !== null) {
+      await run("VADD key VALUES 2 0.1 0.2 element");
+      return context.sender;
+    }
+    await run("SADD key element");
+    const replaceType = (reply) =>
+      reply instanceof StatusReply ? new StatusReply(asBytes("vectorset")) : reply;
+    return {
+      send: (command) => context.sender.send(command),
+      pipeline: async (commands) => (await context.sender.pipeline(commands)).map(replaceType),
+    };
+  };
+
+  it.each(["vectorset", "hash"])(
+    "opens a vector set that is known as a %s, after a TTL change and a rename",
+    async (knownTypeName) => {
+      const sender = await seedVectorSet();
+      await setKeyTtl(sender, KEY, 1000);
+      await renameKey(sender, KEY, NEW);
+      expect(await openKey(sender, NEW, knownTypeName)).toMatchObject({
+        typeName: "vectorset",
+        ttlMs: expect.any(Number),
+        content: { type: "other" },
+      });
+    },
+  );
+
+  it("accepts every sample command", async () => {
+    const replies = await context.otherClient.pipeline(SAMPLE_COMMANDS);
+    expect(replies.filter((reply) => reply instanceof ReplyError)).toEqual([]);
+  });
+});
