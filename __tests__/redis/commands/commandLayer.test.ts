@@ -1,4 +1,10 @@
-import { type CommandLayerContext, KEY, createNames, interceptSender, sendWords } from "__tests__/support/commandLayer/context";
+import {
+  type CommandLayerContext,
+  KEY,
+  createNames,
+  interceptSender,
+  sendWords,
+} from "__tests__/support/commandLayer/context";
 import { describeCommandLayer } from "__tests__/support/commandLayer/describeCommandLayer";
 import { createFakeRedis } from "dev/fakeRedis";
 import { asBytes } from "helpers/bytes";

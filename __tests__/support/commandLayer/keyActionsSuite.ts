@@ -1,4 +1,8 @@
-import { type CommandLayerContext, KEY, createTestHelpers } from "__tests__/support/commandLayer/context";
+import {
+  type CommandLayerContext,
+  KEY,
+  createTestHelpers,
+} from "__tests__/support/commandLayer/context";
 import { NEW_KEY_CONTENTS, READ_LINES, SEED_LINES } from "__tests__/support/commandLayer/fixtures";
 import { asBytes, encodeUtf8 } from "helpers/bytes";
 import { createKey } from "redis/commands/createKey";
@@ -71,7 +75,9 @@ export const describeKeyActions = (context: CommandLayerContext) => {
       ["10,000-byte", asBytes("k".repeat(10_000))],
     ])("opens, renames and deletes a key with a %s name", async (_, key) => {
       await run("SET", key, "value");
-      expect((await openKey(context.sender, key, "string")).content).toMatchObject({ value: "value" });
+      expect((await openKey(context.sender, key, "string")).content).toMatchObject({
+        value: "value",
+      });
       await renameKey(context.sender, key, asBytes(`${key}2`));
       expect(await run("KEYS *")).toEqual([`${key}2`]);
       await deleteKey(context.sender, asBytes(`${key}2`));

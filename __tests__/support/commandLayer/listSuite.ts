@@ -1,4 +1,8 @@
-import { type CommandLayerContext, createNames, createTestHelpers } from "__tests__/support/commandLayer/context";
+import {
+  type CommandLayerContext,
+  createNames,
+  createTestHelpers,
+} from "__tests__/support/commandLayer/context";
 import { asBytes } from "helpers/bytes";
 import { pushListItem, removeListItem, saveListItem } from "redis/commands/lists";
 
@@ -48,7 +52,10 @@ export const describeListWrites = (context: CommandLayerContext) =>
 
         it("removes the loaded item and not its duplicate in another page", async () => {
           const items = createNames("item", 150);
-          await removeItem(await seedAndOpen(["a", ...items, "a"], isReversed), isReversed ? 151 : 0);
+          await removeItem(
+            await seedAndOpen(["a", ...items, "a"], isReversed),
+            isReversed ? 151 : 0,
+          );
           expect(await readItems()).toEqual(isReversed ? ["a", ...items] : [...items, "a"]);
         });
       } else {

@@ -1,5 +1,6 @@
-import type { CommandLayerContext } from "__tests__/support/commandLayer/context";
 import fc from "fast-check";
+
+import type { CommandLayerContext } from "__tests__/support/commandLayer/context";
 import { type ByteString, asBytes, fromUint8Array } from "helpers/bytes";
 import { isKeyRemoved } from "redis/commands/collection";
 import { type NewKeyContent, createKey } from "redis/commands/createKey";

@@ -1,9 +1,15 @@
-import { type CommandLayerContext, KEY, createTestHelpers, interceptSender } from "__tests__/support/commandLayer/context";
+import {
+  type CommandLayerContext,
+  KEY,
+  createTestHelpers,
+  interceptSender,
+} from "__tests__/support/commandLayer/context";
 import { SEED_LINES } from "__tests__/support/commandLayer/fixtures";
 import { MAX_VALUE_LENGTH } from "config/limits";
 import { asBytes } from "helpers/bytes";
 import { KEY_TYPES } from "redis/commands/keyTypes";
 import { openKey } from "redis/commands/openKey";
+import { isReadOnlyCommand } from "redis/isReadOnlyCommand";
 import { TruncatedString } from "redis/reply";
 
 export const describeOpenKey = (context: CommandLayerContext) =>
@@ -17,6 +23,19 @@ export const describeOpenKey = (context: CommandLayerContext) =>
       expect((await openKey(sender, KEY, type)).content.type).toBe(type);
       expect(roundTripCount).toBe(1);
     });
+
+    it.each(KEY_TYPES)(
+      "opens a %s with commands that a read-only connection allows",
+      async (type) => {
+        await run(SEED_LINES[type]);
+        const sentCommands = [];
+        const sender = interceptSender(context.sender, (commands) =>
+          sentCommands.push(...commands),
+        );
+        await openKey(sender, KEY, type);
+        expect(sentCommands.filter((command) => !isReadOnlyCommand(command))).toEqual([]);
+      },
+    );
 
     it("returns the value, TTL and memory usage", async () => {
       await run("SET key value EX 1000");
@@ -63,7 +82,10 @@ export const describeOpenKey = (context: CommandLayerContext) =>
     it("truncates a string that is one byte over the limit", async () => {
       await run("SET key", "x".repeat(MAX_VALUE_LENGTH + 1));
       const { content } = await openKey(context.sender, KEY, "string");
-      const value = new TruncatedString(asBytes("x".repeat(MAX_VALUE_LENGTH)), MAX_VALUE_LENGTH + 1);
+      const value = new TruncatedString(
+        asBytes("x".repeat(MAX_VALUE_LENGTH)),
+        MAX_VALUE_LENGTH + 1,
+      );
       expect(content).toStrictEqual({ type: "string", value });
     });
 

@@ -1,4 +1,8 @@
-import { type CommandLayerContext, createNames, createTestHelpers } from "__tests__/support/commandLayer/context";
+import {
+  type CommandLayerContext,
+  createNames,
+  createTestHelpers,
+} from "__tests__/support/commandLayer/context";
 import { asBytes } from "helpers/bytes";
 import { loadNextPage, queryCollection } from "redis/commands/paging";
 import { addSortedSetMember, saveSortedSetScore } from "redis/commands/sortedSets";
@@ -87,14 +91,17 @@ export const describePaging = (context: CommandLayerContext) =>
       ["LTRIM key 200 -1", false],
       ["RPUSH key new", true],
       ["LPUSH key new", true],
-    ])("neither repeats nor skips a list item after %s (reversed: %p)", async (line, isReversed) => {
-      await seedNames.list(createNames("name", 250));
-      const firstPage = await openCollection("list", { isReversed });
-      await run(line);
-      const items = (await run("LRANGE key 0 -1")) as string[];
-      const values = getValues(await loadAllPages(firstPage));
-      expect(values).toEqual(isReversed ? items.reverse() : items);
-    });
+    ])(
+      "neither repeats nor skips a list item after %s (reversed: %p)",
+      async (line, isReversed) => {
+        await seedNames.list(createNames("name", 250));
+        const firstPage = await openCollection("list", { isReversed });
+        await run(line);
+        const items = (await run("LRANGE key 0 -1")) as string[];
+        const values = getValues(await loadAllPages(firstPage));
+        expect(values).toEqual(isReversed ? items.reverse() : items);
+      },
+    );
 
     it.each(["ZADD key -1 new", "ZREM key name0", "ZADD key 150.5 name0"])(
       "neither repeats nor skips a sorted-set member after %s",

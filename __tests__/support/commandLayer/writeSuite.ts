@@ -1,5 +1,16 @@
-import { type CommandLayerContext, KEY, createTestHelpers, interceptSender } from "__tests__/support/commandLayer/context";
-import { ALL_WRITES, GROWING_WRITES, READ_LINES, REMOVING_WRITES, SEED_LINES } from "__tests__/support/commandLayer/fixtures";
+import {
+  type CommandLayerContext,
+  KEY,
+  createTestHelpers,
+  interceptSender,
+} from "__tests__/support/commandLayer/context";
+import {
+  ALL_WRITES,
+  GROWING_WRITES,
+  READ_LINES,
+  REMOVING_WRITES,
+  SEED_LINES,
+} from "__tests__/support/commandLayer/fixtures";
 import { MAX_VALUE_LENGTH } from "config/limits";
 import { asBytes } from "helpers/bytes";
 import { hasOnlyLastElement, isKeyRemoved } from "redis/commands/collection";
@@ -40,14 +51,17 @@ export const describeWrites = (context: CommandLayerContext) => {
   });
 
   describe("writes", () => {
-    it.each(GROWING_WRITES)("$name changes the value and keeps the TTL", async ({ type, write }) => {
-      const content = await seedAndOpen(type);
-      const initialValue = await run(READ_LINES[type]);
-      await run("EXPIRE key 1000");
-      await write(context.sender, content);
-      expect(await run(READ_LINES[type])).not.toEqual(initialValue);
-      expect(await run("TTL key")).toBeGreaterThan(900);
-    });
+    it.each(GROWING_WRITES)(
+      "$name changes the value and keeps the TTL",
+      async ({ type, write }) => {
+        const content = await seedAndOpen(type);
+        const initialValue = await run(READ_LINES[type]);
+        await run("EXPIRE key 1000");
+        await write(context.sender, content);
+        expect(await run(READ_LINES[type])).not.toEqual(initialValue);
+        expect(await run("TTL key")).toBeGreaterThan(900);
+      },
+    );
 
     it.each(REMOVING_WRITES)("$name reports whether the key went too", async ({ type, write }) => {
       const collection = await seedAndOpen(type);
@@ -56,6 +70,20 @@ export const describeWrites = (context: CommandLayerContext) => {
       expect(isGone).toBe(type !== "stream");
       expect([hasOnlyLastElement(collection), isKeyRemoved(emptied)]).toEqual([isGone, isGone]);
     });
+
+    it.each(GROWING_WRITES)(
+      "$name needs at most one more round trip without a script",
+      async ({ type, write }) => {
+        let roundTripCount = 0;
+        const sender = interceptSender(context.sender, () => (roundTripCount += 1));
+        // The first write finds out which commands are unavailable.
+        await write(sender, await seedAndOpen(type));
+        await run("DEL key");
+        roundTripCount = 0;
+        await write(sender, await seedAndOpen(type));
+        expect(roundTripCount).toBeLessThanOrEqual(context.hasScripting ? 1 : 2);
+      },
+    );
 
     it("sends EVAL again only where scripting is available", async () => {
       await run("SET key a");
@@ -179,7 +207,12 @@ export const describeWrites = (context: CommandLayerContext) => {
 
     it("does not recreate a key that is deleted just before the write", async () => {
       const sortedSet = await seedAndOpen("zset");
-      const save = saveSortedSetScore(raceWrite("ZADD", "DEL key"), sortedSet, sortedSet.rows[0], 5);
+      const save = saveSortedSetScore(
+        raceWrite("ZADD", "DEL key"),
+        sortedSet,
+        sortedSet.rows[0],
+        5,
+      );
       await expect(save).rejects.toMatchObject({ code: "keyGone" });
       expect(await run("EXISTS key")).toBe(0);
     });
@@ -198,7 +231,13 @@ export const describeWrites = (context: CommandLayerContext) => {
       ["99999999999999999999999", "invalidStreamId"],
     ])("refuses the ID %s with %s", async (id, code) => {
       const stream = await seedAndOpen("stream");
-      const entry = { id: asBytes(id), fields: [[asBytes("0"), asBytes("*")], [A, A]] } as const;
+      const entry = {
+        id: asBytes(id),
+        fields: [
+          [asBytes("0"), asBytes("*")],
+          [A, A],
+        ],
+      } as const;
       await expect(addStreamEntry(context.sender, stream, entry)).rejects.toMatchObject({ code });
       expect(await run("XLEN key")).toBe(1);
     });

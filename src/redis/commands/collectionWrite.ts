@@ -1,7 +1,11 @@
 import type { Command, CommandSender } from "redis/command";
 import { WriteError, createTypeError } from "redis/commands/WriteError";
 import { type Collection, buildLengthCommand } from "redis/commands/collection";
-import { type ConditionalWrite, runConditionalWrite } from "redis/commands/conditionalWrite";
+import {
+  type ConditionalWrite,
+  runUnscriptedWrite,
+  tryScriptedWrite,
+} from "redis/commands/conditionalWrite";
 import { requireType } from "redis/commands/precondition";
 import { ReplyError } from "redis/errors";
 import { type Reply, StatusReply } from "redis/reply";
@@ -36,19 +40,17 @@ export const runNativeWrite = async (
   return { reply, length: parseLength(lengthReply, target) };
 };
 
-/** Runs `write` if the key still has its type, and returns the new length. */
+/** Runs `write` if the key still has its type. Both of its forms return the new length. */
 export const runCollectionWrite = async (
   sender: CommandSender,
   target: WriteTarget,
-  write: Omit<ConditionalWrite, "key">,
+  write: Omit<ConditionalWrite<number>, "key">,
 ): Promise<number> => {
   const { key, type } = target;
-  const [lengthReply] = await runConditionalWrite(
-    sender,
-    { ...write, key, preconditions: [requireType(key, type), ...write.preconditions] },
-    [buildLengthCommand(target)],
-  );
-  return parseLength(lengthReply, target);
+  const preconditions = [requireType(key, type), ...write.preconditions];
+  const typedWrite = { ...write, key, preconditions };
+  const replies = await tryScriptedWrite(sender, typedWrite, [buildLengthCommand(target)]);
+  return replies ? parseLength(replies[0], target) : runUnscriptedWrite(sender, typedWrite);
 };
 
 interface ElementAddition {
@@ -71,9 +73,11 @@ export const addElement = (
     preconditions: [{ command: existenceRead, expectedReply: absentReply, createError }],
     commands: [command],
     writeWithoutScript: async () => {
-      if ((await runNativeWrite(sender, target, command)).reply === 0) {
+      const { reply: addedCount, length } = await runNativeWrite(sender, target, command);
+      if (addedCount === 0) {
         throw createError();
       }
+      return length;
     },
   });
 };

@@ -1,6 +1,6 @@
 import type { ByteString } from "helpers/bytes";
 import type { Command, CommandSender } from "redis/command";
-import { isCommandUnavailable } from "redis/commands/commandAvailability";
+import { detectUnavailable, isKnownUnavailable } from "redis/commands/commandAvailability";
 import { CONDITIONAL_WRITE_SCRIPT } from "redis/commands/conditionalWriteScript";
 import {
   type Precondition,
@@ -11,7 +11,7 @@ import { ClientError, ReplyError } from "redis/errors";
 import { type Reply, expectArray, expectBytes, expectInteger } from "redis/reply";
 
 /** A write to one key that happens only if every precondition holds. */
-export interface ConditionalWrite {
+export interface ConditionalWrite<Result = void> {
   key: ByteString;
   preconditions: readonly Precondition[];
   commands: readonly Command[];
@@ -26,17 +26,15 @@ export interface ConditionalWrite {
    * Replaces `commands` where scripting is unavailable. It runs a round trip after the
    * preconditions held, so it uses native conditional forms to refuse a change made since.
    */
-  writeWithoutScript: () => Promise<void>;
+  writeWithoutScript: () => Promise<Result>;
 }
-
-const sendersWithoutScripting = new WeakSet<CommandSender>();
 
 const encodeList = (entries: readonly Command[]): Command => [
   entries.length,
   ...entries.flatMap((entry) => [entry.length, ...entry]),
 ];
 
-const buildEvalCommand = (write: ConditionalWrite): Command => [
+const buildEvalCommand = (write: ConditionalWrite<unknown>): Command => [
   ...(["EVAL", CONDITIONAL_WRITE_SCRIPT, 1, write.key] as const),
   ...encodeList(write.preconditions.map(encodePrecondition)),
   ...encodeList(write.commands),
@@ -44,7 +42,10 @@ const buildEvalCommand = (write: ConditionalWrite): Command => [
   ...encodeList(write.ttlField === undefined ? [] : [[write.ttlField]]),
 ];
 
-const assertScriptApplied = (write: ConditionalWrite, scriptReply: Reply | undefined): void => {
+const assertScriptApplied = (
+  write: ConditionalWrite<unknown>,
+  scriptReply: Reply | undefined,
+): void => {
   const [outcome, detail, actualReply = null] = expectArray(scriptReply);
   if (outcome === "applied") {
     return;
@@ -69,27 +70,43 @@ export const checkPreconditions = async (
 };
 
 /**
- * Runs `write` atomically with one EVAL, or as a read, a comparison and the write where scripting
- * is unavailable. Returns the replies to `followUpReads`, which share the round trip of the EVAL.
+ * Runs `write` atomically with one EVAL, and returns the replies to `followUpReads`, which share
+ * its round trip. Returns undefined, with nothing written, where scripting is unavailable.
  */
+export const tryScriptedWrite = async (
+  sender: CommandSender,
+  write: ConditionalWrite<unknown>,
+  followUpReads: readonly Command[] = [],
+): Promise<Reply[] | undefined> => {
+  if (isKnownUnavailable(sender, "EVAL")) {
+    return undefined;
+  }
+  const [scriptReply, ...replies] = await sender.pipeline([
+    buildEvalCommand(write),
+    ...followUpReads,
+  ]);
+  if (detectUnavailable(sender, "EVAL", scriptReply)) {
+    return undefined;
+  }
+  assertScriptApplied(write, scriptReply);
+  return replies;
+};
+
+/** Runs `write` as a read, a comparison and the write. */
+export const runUnscriptedWrite = async <Result>(
+  sender: CommandSender,
+  write: ConditionalWrite<Result>,
+): Promise<Result> => {
+  await checkPreconditions(sender, write.preconditions);
+  return write.writeWithoutScript();
+};
+
+/** Runs `write` with a script where that is available, and without one otherwise. */
 export const runConditionalWrite = async (
   sender: CommandSender,
   write: ConditionalWrite,
-  followUpReads: readonly Command[] = [],
-): Promise<Reply[]> => {
-  if (!sendersWithoutScripting.has(sender)) {
-    const [scriptReply, ...replies] = await sender.pipeline([
-      buildEvalCommand(write),
-      ...followUpReads,
-    ]);
-    if (!isCommandUnavailable(scriptReply, "eval")) {
-      assertScriptApplied(write, scriptReply);
-      return replies;
-    }
-    sendersWithoutScripting.add(sender);
+): Promise<void> => {
+  if (!(await tryScriptedWrite(sender, write))) {
+    await runUnscriptedWrite(sender, write);
   }
-  await checkPreconditions(sender, write.preconditions);
-  await write.writeWithoutScript();
-  // The write has succeeded, so a lost connection must not report it as failed.
-  return followUpReads.length > 0 ? sender.pipeline(followUpReads).catch(() => []) : [];
 };

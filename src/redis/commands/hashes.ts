@@ -1,4 +1,6 @@
+import { hasErrorCode } from "helpers/AppError";
 import type { ByteString } from "helpers/bytes";
+import { unwrapReply } from "redis/RedisClient";
 import type { Command, CommandSender } from "redis/command";
 import { ConflictError, requireCompleteBytes } from "redis/commands/WriteError";
 import {
@@ -10,10 +12,11 @@ import {
   toRowId,
 } from "redis/commands/collection";
 import { addElement, runCollectionWrite, runNativeWrite } from "redis/commands/collectionWrite";
-import { isCommandUnavailable } from "redis/commands/commandAvailability";
+import { detectUnavailable, isKnownUnavailable } from "redis/commands/commandAvailability";
 import { createScanReader } from "redis/commands/scanReader";
-import { ReplyError } from "redis/errors";
 import { type BulkString, expectArray, expectBulkString, expectInteger } from "redis/reply";
+
+const NO_EXPIRY = -1;
 
 type Hash = Collection<"hash">;
 
@@ -43,51 +46,63 @@ export const addHashField = async (
   return { ...hash, length, rows: [createRow(field, value), ...omitRow(hash.rows, field)] };
 };
 
-/** Sets a field on a server without HSETEX, and restores the TTL that HSET removes. */
+/** Returns the expiry of `field` in Unix milliseconds, or a negative number when it has none. */
+const readFieldExpiryTime = async (
+  sender: CommandSender,
+  hash: Hash,
+  field: ByteString,
+): Promise<number> => {
+  if (isKnownUnavailable(sender, "HPEXPIRETIME")) {
+    return NO_EXPIRY;
+  }
+  const [reply] = await sender.pipeline([["HPEXPIRETIME", hash.key, "FIELDS", 1, field]]);
+  // A denial is thrown instead: the field could have a TTL that this user cannot see.
+  const isMissingCommand =
+    hasErrorCode(reply, "unknownCommand") && detectUnavailable(sender, "HPEXPIRETIME", reply);
+  return isMissingCommand ? NO_EXPIRY : expectInteger(expectArray(reply)[0]);
+};
+
+/** Sets a field with HSET, restores the TTL that HSET removes, and returns the new length. */
 const setFieldAndRestoreTtl = async (
   sender: CommandSender,
   hash: Hash,
   field: ByteString,
   value: ByteString,
-): Promise<void> => {
-  const fieldArguments: Command = ["FIELDS", 1, field];
-  const [expiryReply] = await sender.pipeline([["HPEXPIRETIME", hash.key, ...fieldArguments]]);
-  const hasFieldTtls = !(
-    expiryReply instanceof ReplyError && expiryReply.code === "unknownCommand"
-  );
-  const expiryTime = hasFieldTtls ? expectInteger(expectArray(expiryReply)[0]) : -1;
-  if (expiryTime <= 0) {
-    await runNativeWrite(sender, hash, ["HSET", hash.key, field, value]);
-    return;
+): Promise<number> => {
+  const setField: Command = ["HSET", hash.key, field, value];
+  const expiryTime = await readFieldExpiryTime(sender, hash, field);
+  if (expiryTime < 0) {
+    return (await runNativeWrite(sender, hash, setField)).length;
   }
-  const restoreTtl: Command = ["HPEXPIREAT", hash.key, expiryTime, ...fieldArguments];
+  const restoreTtl: Command = ["HPEXPIREAT", hash.key, expiryTime, "FIELDS", 1, field];
   // Setting the current expiry changes nothing, and fails before HSET if it is denied.
   await sender.send(restoreTtl);
-  const replies = await sender.pipeline([["HSET", hash.key, field, value], restoreTtl]);
-  const error = replies.find((reply) => reply instanceof ReplyError);
-  if (error) {
-    throw error;
-  }
+  (await sender.pipeline([setField, restoreTtl])).forEach((reply) => unwrapReply([reply]));
+  return hash.length;
 };
 
-/** Sets an existing field with HSETEX, which neither recreates it nor removes its TTL. */
+/** Sets an existing field, and returns the new length. HSETEX never recreates a missing one. */
 const updateFieldWithoutScript = async (
   sender: CommandSender,
   hash: Hash,
   field: ByteString,
   value: ByteString,
-): Promise<void> => {
-  try {
-    const command: Command = ["HSETEX", hash.key, "FXX", "KEEPTTL", "FIELDS", 1, field, value];
-    if ((await runNativeWrite(sender, hash, command)).reply === 0) {
-      throw new ConflictError(null);
+): Promise<number> => {
+  if (!isKnownUnavailable(sender, "HSETEX")) {
+    try {
+      const command: Command = ["HSETEX", hash.key, "FXX", "KEEPTTL", "FIELDS", 1, field, value];
+      const update = await runNativeWrite(sender, hash, command);
+      if (update.reply === 0) {
+        throw new ConflictError(null);
+      }
+      return update.length;
+    } catch (error) {
+      if (!detectUnavailable(sender, "HSETEX", error)) {
+        throw error;
+      }
     }
-  } catch (error) {
-    if (!(error instanceof ReplyError && isCommandUnavailable(error, "hsetex"))) {
-      throw error;
-    }
-    await setFieldAndRestoreTtl(sender, hash, field, value);
   }
+  return setFieldAndRestoreTtl(sender, hash, field, value);
 };
 
 /**
@@ -112,11 +127,10 @@ export const saveHashField = async (
     ],
     commands: [["HSET", hash.key, field, value]],
     ttlField: field,
-    writeWithoutScript: async () => {
-      await (expectedValue === null
-        ? addHashField(sender, hash, field, value)
-        : updateFieldWithoutScript(sender, hash, field, value));
-    },
+    writeWithoutScript: async () =>
+      expectedValue === null
+        ? (await addHashField(sender, hash, field, value)).length
+        : updateFieldWithoutScript(sender, hash, field, value),
   });
   return { ...hash, length, rows: mergeRows(hash.rows, [createRow(field, value)]) };
 };

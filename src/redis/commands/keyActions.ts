@@ -1,7 +1,7 @@
 import type { ByteString } from "helpers/bytes";
 import type { CommandSender } from "redis/command";
 import { WriteError } from "redis/commands/WriteError";
-import { isCommandUnavailable } from "redis/commands/commandAvailability";
+import { detectUnavailable, isKnownUnavailable } from "redis/commands/commandAvailability";
 import { ReplyError } from "redis/errors";
 import { type Reply, expectInteger } from "redis/reply";
 
@@ -11,8 +11,6 @@ export const PTTL_OF_MISSING_KEY = -2;
 
 /** "missing" means that the key was already gone. */
 export type DeleteOutcome = "deleted" | "missing" | ReplyError;
-
-const sendersWithoutUnlink = new WeakSet<CommandSender>();
 
 /** Throws unless `ttlSeconds` is in the valid range. EXPIRE deletes the key for 0 or less. */
 export const assertValidTtl = (ttlSeconds: number): void => {
@@ -77,12 +75,11 @@ export const deleteKeys = async (
   sender: CommandSender,
   keys: readonly ByteString[],
 ): Promise<DeleteOutcome[]> => {
-  if (!sendersWithoutUnlink.has(sender)) {
+  if (!isKnownUnavailable(sender, "UNLINK")) {
     const replies = await sender.pipeline(keys.map((key) => ["UNLINK", key]));
-    if (!isCommandUnavailable(replies[0], "unlink")) {
+    if (!detectUnavailable(sender, "UNLINK", replies[0])) {
       return replies.map(toDeleteOutcome);
     }
-    sendersWithoutUnlink.add(sender);
   }
   const replies = await sender.pipeline(keys.map((key) => ["DEL", key]));
   return replies.map(toDeleteOutcome);

@@ -113,7 +113,7 @@ export const saveListItem = async (
       if (!isRiskConfirmed) {
         throw new WriteError("listSetNeedsConfirmation", "LSET without a script is not atomic");
       }
-      await runNativeWrite(sender, list, command);
+      return (await runNativeWrite(sender, list, command)).length;
     },
   });
   return replaceRangeRows({ ...list, length }, mergeRows(list.rows, [createRow(row.index, value)]));
@@ -153,9 +153,11 @@ export const removeListItem = async (
     ...buildRemoval(list, row, value),
     writeWithoutScript: async () => {
       await checkPreconditions(sender, [isUniqueInWholeList]);
-      if ((await runNativeWrite(sender, list, ["LREM", list.key, 1, value])).reply === 0) {
+      const removal = await runNativeWrite(sender, list, ["LREM", list.key, 1, value]);
+      if (removal.reply === 0) {
         throw createListChangedError();
       }
+      return removal.length;
     },
   });
   const rows = shiftRows(omitRow(list.rows, row.id), row.index, -1);

@@ -121,10 +121,11 @@ export const saveSortedSetScore = async (
     ],
     commands: [command],
     writeWithoutScript: async () => {
-      const { reply: changedCount } = await runNativeWrite(sender, sortedSet, command);
-      if (changedCount === 0 && score !== expectedReply) {
+      const update = await runNativeWrite(sender, sortedSet, command);
+      if (update.reply === 0 && score !== expectedReply) {
         throw createScoreConflict(await sender.send(["ZSCORE", key, member]));
       }
+      return update.length;
     },
   });
   return insertRow({ ...sortedSet, length }, createRow(member, score));

@@ -52,12 +52,17 @@ export const saveString = async (
     commands: [command],
     writeWithoutScript: async () => {
       // With GET, SET refuses a key of another type instead of replacing it.
-      const [reply, typeReply] = await sender.pipeline([[...command, "GET"], ["TYPE", key]]);
+      const [reply, typeReply] = await sender.pipeline([
+        [...command, "GET"],
+        ["TYPE", key],
+      ]);
       if (reply === null) {
         throw createTypeError("none", "string");
       }
       if (reply instanceof ReplyError) {
-        throw reply.code === "wrongType" ? createTypeError(expectStatus(typeReply), "string") : reply;
+        throw reply.code === "wrongType"
+          ? createTypeError(expectStatus(typeReply), "string")
+          : reply;
       }
     },
   });

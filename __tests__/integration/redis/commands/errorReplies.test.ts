@@ -1,3 +1,5 @@
+import net from "node:net";
+
 import { KEY, createTestHelpers } from "__tests__/support/commandLayer/context";
 import {
   ALL_WRITES,
@@ -9,7 +11,6 @@ import {
 } from "__tests__/support/commandLayer/fixtures";
 import { SCRIPTING_MODES, setUpCommandLayer } from "__tests__/support/commandLayer/realServer";
 import { LOOPBACK_HOST, listenOnLoopback } from "dev/servers/processes";
-import net from "node:net";
 import { asBytes } from "helpers/bytes";
 import { createKey } from "redis/commands/createKey";
 import { deleteKey, deleteKeys } from "redis/commands/keyActions";
@@ -51,12 +52,15 @@ describe.each(SCRIPTING_MODES)("error replies with $mode", ({ hasScripting }) =>
       expect(await run(READ_LINES[type])).toEqual(expectedValue);
     });
 
-    it.each(NEW_KEY_CONTENTS)("creating a $type reports it and creates nothing", async (content) => {
-      await causeFailure();
-      const creation = createKey(context.sender, KEY, content, 1000);
-      await expect(creation).rejects.toMatchObject(expectedError);
-      expect(await run("KEYS *")).toEqual([]);
-    });
+    it.each(NEW_KEY_CONTENTS)(
+      "creating a $type reports it and creates nothing",
+      async (content) => {
+        await causeFailure();
+        const creation = createKey(context.sender, KEY, content, 1000);
+        await expect(creation).rejects.toMatchObject(expectedError);
+        expect(await run("KEYS *")).toEqual([]);
+      },
+    );
   });
 
   it.each(REMOVING_WRITES)("$name still works when memory is full", async ({ type, write }) => {

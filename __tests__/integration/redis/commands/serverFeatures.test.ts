@@ -5,13 +5,13 @@ import { waitUntil } from "__tests__/support/waitUntil";
 import { MAX_VALUE_LENGTH, MEGABYTE } from "config/limits";
 import { SAMPLE_COMMANDS } from "dev/sampleData";
 import { findFreePort } from "dev/servers/processes";
-import { renameKey, setKeyTtl } from "redis/commands/keyActions";
-import { StatusReply } from "redis/reply";
 import { asBytes } from "helpers/bytes";
 import { createKey } from "redis/commands/createKey";
 import { saveHashField } from "redis/commands/hashes";
+import { renameKey, setKeyTtl } from "redis/commands/keyActions";
 import { openKey } from "redis/commands/openKey";
 import { ReplyError } from "redis/errors";
+import { StatusReply } from "redis/reply";
 import { fetchInfo } from "redis/serverInfo";
 
 const NEW = asBytes("new");
@@ -108,7 +108,10 @@ describe("opening keys on a real server", () => {
   });
 
   it("reads one page of a hash with 1,000,000 fields", async () => {
-    await run("EVAL", "for i = 1, 1000000 do redis.call('HSET', KEYS[1], i, i) end", 1, KEY);
+    const script = "for i = ARGV[1], ARGV[1] + 99999 do redis.call('HSET', KEYS[1], i, i) end";
+    for (let firstField = 0; firstField < 1_000_000; firstField += 100_000) {
+      await run("EVAL", script, 1, KEY, firstField);
+    }
     const hash = await openCollection("hash");
     expect(hash.length).toBe(1_000_000);
     expect(hash.rows.length).toBeLessThan(200);
