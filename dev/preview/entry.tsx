@@ -4,15 +4,20 @@ import { TextInput } from "react-native";
 import { App } from "components/App";
 import { browserSockets } from "dev/adapters/browserSockets";
 import { createPreviewDevice } from "dev/preview/previewDevice";
+import { addSampleServer, saveSampleConnection } from "dev/preview/sampleServer";
 
 // @gorhom/bottom-sheet calls this function, which react-native-web does not define.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 const startPreview = async (): Promise<void> => {
-  if (new URLSearchParams(location.search).has("empty")) {
+  const isFreshInstall = new URLSearchParams(location.search).has("empty");
+  if (isFreshInstall) {
     sessionStorage.clear();
   }
-  const device = createPreviewDevice(browserSockets);
+  const device = createPreviewDevice(addSampleServer(browserSockets));
+  if (!isFreshInstall && sessionStorage.length === 0) {
+    await saveSampleConnection(device.adapters);
+  }
   // The end-to-end tests control the device through this property.
   Object.assign(window, { previewDevice: device });
 

@@ -68,7 +68,7 @@ const createColors = (scheme: ColorScheme) => {
     page: getStep("gray", 1),
     sheet: getStep("gray", 2),
     card: getStep("gray", 3),
-    pressed: getStep("gray", 5),
+    pressed: getStep("gray", isDark ? 5 : 4),
     divider: getStep("gray", isDark ? 4 : 5),
     border: getStep("gray", 6),
     primary: getStep("gray", 12),

@@ -3,16 +3,26 @@ import { type ByteString, asBytes, decodeUtf8, encodeUtf8 } from "helpers/bytes"
 /** Control characters, and format characters that are invisible or reorder the text around them. */
 const HIDDEN_CHARACTERS = /[\x00-\x1f\x7f-\x9f\u200b\u2028-\u202e\u2066-\u2069\ufeff]/g;
 
-/** A lead byte with the number of continuation bytes that it announces, or any other high byte. */
+/** A well-formed multi-byte UTF-8 sequence (RFC 3629, section 4), or else one high byte. */
 const NON_ASCII_SEQUENCE =
-  /[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3}|[\x80-\xff]/g;
+  /(?:[\xc2-\xdf]|\xe0[\xa0-\xbf]|[\xe1-\xec\xee\xef][\x80-\xbf]|\xed[\x80-\x9f]|(?:\xf0[\x90-\xbf]|[\xf1-\xf3][\x80-\xbf]|\xf4[\x80-\x8f])[\x80-\xbf])[\x80-\xbf]|[\x80-\xff]/g;
+
+/** Returns the two hexadecimal digits of the first byte of `binary`. */
+export const toHexDigits = (binary: string): string =>
+  binary.charCodeAt(0).toString(16).padStart(2, "0");
 
 /** Returns `\xNN` for each byte of `bytes`. */
 export const escapeEveryByte = (bytes: ByteString): string =>
-  Array.from(bytes, (byte) => `\\x${byte.charCodeAt(0).toString(16).padStart(2, "0")}`).join("");
+  bytes.replace(/[^]/g, (byte) => `\\x${toHexDigits(byte)}`);
 
-const decodeOrEscape = (sequence: string): string =>
-  decodeUtf8(asBytes(sequence)) ?? escapeEveryByte(asBytes(sequence));
+const escapeInvalidBytes = (bytes: ByteString): ByteString =>
+  asBytes(
+    bytes.replace(NON_ASCII_SEQUENCE, (sequence) =>
+      sequence.length > 1 ? sequence : `\\x${toHexDigits(sequence)}`,
+    ),
+  );
+
+export const hasHiddenCharacter = (text: string): boolean => text.search(HIDDEN_CHARACTERS) !== -1;
 
 /**
  * Returns `bytes` as one line of text in which invalid UTF-8 and hidden characters are `\xNN`.
@@ -23,7 +33,7 @@ export const toDisplayText = (bytes: ByteString, maxByteCount = Infinity): strin
   if (bytes.length > maxByteCount) {
     return `${toDisplayText(sliceAtCharacterBoundary(bytes, maxByteCount))}…`;
   }
-  const text = decodeUtf8(bytes) ?? bytes.replace(NON_ASCII_SEQUENCE, decodeOrEscape);
+  const text = decodeUtf8(bytes) ?? decodeUtf8(escapeInvalidBytes(bytes)) ?? "";
   return text.replace(HIDDEN_CHARACTERS, (character) => escapeEveryByte(encodeUtf8(character)));
 };
 

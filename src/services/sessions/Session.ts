@@ -199,4 +199,7 @@ export const isLoginError = (error: unknown): boolean =>
     "wrongPassword",
     "passwordNotConfigured",
     "secretMissing",
+    "passwordRejected",
+    "keyRejected",
+    "incompleteLogin",
   );

@@ -1,3 +1,4 @@
+import type { ValueErrorCode } from "helpers/value/ValueError";
 import type { ErrorText, ErrorTexts } from "i18n/errorText";
 import type { SessionErrorCode } from "services/sessions/SessionError";
 import type { StorageErrorCode } from "services/storage/StorageError";
@@ -47,9 +48,20 @@ const storage: ErrorTexts<StorageErrorCode> = {
   },
 };
 
+const value: ErrorTexts<ValueErrorCode> = {
+  invalidEscape: {
+    title: "Unknown escape at line {{line}}, column {{column}}",
+    message: "Write a byte as \\x and two hex digits, such as \\x0a, and a backslash as \\\\.",
+  },
+  invalidJson: {
+    title: "Invalid JSON at line {{line}}, column {{column}}",
+    message: "Fix it there, or edit the value in the Text view.",
+  },
+};
+
 const unexpected: ErrorText = {
   title: "Something went wrong",
   message: "Try again. If it keeps happening, restart Keyloft.",
 };
 
-export const appErrors = { session, storage, unexpected };
+export const appErrors = { session, storage, value, unexpected };
