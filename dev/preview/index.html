@@ -21,6 +21,9 @@
         max-width: 430px;
         margin: 0 auto;
       }
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }

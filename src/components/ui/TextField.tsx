@@ -27,8 +27,8 @@ export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   hint?: string | undefined;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** For a `multiline` field: grow with the text up to about 7 lines, or fill the parent. */
-  height?: "content" | "fill";
+  /** For a `multiline` field: grow from one line, grow from three lines, or fill the parent. */
+  height?: "line" | "content" | "fill";
   ref?: Ref<TextInput>;
 }
 
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
   },
   data: { fontFamily: FONT_FAMILIES.mono, fontSize: 14 },
   text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
+  line: { maxHeight: 120, lineHeight: 20, paddingVertical: 13, textAlignVertical: "top" },
   content: { minHeight: 96, maxHeight: 180, paddingVertical: 12, textAlignVertical: "top" },
   fill: { alignSelf: "stretch", lineHeight: 21, paddingVertical: 12, textAlignVertical: "top" },
 });
