@@ -36,7 +36,6 @@ const ChallengeForm = ({ prompt }: { prompt: ChallengePrompt }): ReactElement =>
             label={text.replace(/:$/, "") || t("ssh.challenge.password")}
             value={answers[index]}
             onChangeText={(answer) => setAnswer(index, answer)}
-            autoFocus={index === 0}
             returnKeyType={isLastField ? "go" : "done"}
             onSubmitEditing={isLastField ? submitAnswers : undefined}
           />
