@@ -1,4 +1,7 @@
 import type { ByteString } from "helpers/bytes";
+import type { CollectionType } from "redis/commands/keyTypes";
+import type { EditableValue } from "services/keyEditing/keyElements";
+import type { DraftMode } from "services/keyEditing/valueDraft";
 
 export interface KeyDetailParams {
   name: ByteString;
@@ -6,4 +9,6 @@ export interface KeyDetailParams {
   type?: string | undefined;
 }
 
-export type KeyEditorParams = undefined;
+/** The editor writes to the key that Key detail has open. */
+export type KeyEditorParams =
+  { action: "add"; type: CollectionType } | ({ action: "edit"; mode: DraftMode } & EditableValue);

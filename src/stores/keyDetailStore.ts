@@ -1,8 +1,52 @@
 import { type StoreApi, createStore } from "zustand/vanilla";
 
+import { createKey } from "redis/commands/createKey";
+import type { NewKey } from "services/keyEditing/keyForms";
+import type { OpenKey } from "stores/OpenKey";
 import type { SessionContext } from "stores/createSessionStores";
 
-export type KeyDetailStore = StoreApi<{ context: SessionContext }>;
+interface KeyDetailState {
+  /** The key that Key detail shows, and that the key editor above it writes to. */
+  openKey: OpenKey | undefined;
+  /** Makes `openKey` the open key, and keeps it current until the returned function is called. */
+  attachKey: (openKey: OpenKey) => () => void;
+  /** Rejects with "databaseChanged" unless `databaseIndex` is the current DB. */
+  createKey: (newKey: NewKey, databaseIndex: number) => Promise<void>;
+}
 
-export const createKeyDetailStore = (context: SessionContext): KeyDetailStore =>
-  createStore(() => ({ context }));
+export type KeyDetailStore = StoreApi<KeyDetailState>;
+
+export const createKeyDetailStore = ({ session, keyEvents }: SessionContext): KeyDetailStore => {
+  const store = createStore<KeyDetailState>((set, get) => ({
+    openKey: undefined,
+
+    attachKey: (openKey) => {
+      set({ openKey });
+      return () => {
+        if (get().openKey === openKey) {
+          set({ openKey: undefined });
+        }
+      };
+    },
+
+    createKey: async ({ name, content, ttlSeconds }, databaseIndex) => {
+      await createKey(session.getSender(databaseIndex), name, content, ttlSeconds);
+      const expiresAt = ttlSeconds === undefined ? null : Date.now() + ttlSeconds * 1000;
+      if (session.status.getState().currentDb === databaseIndex) {
+        keyEvents.emit({ kind: "changed", name, type: content.type, expiresAt });
+      }
+    },
+  }));
+
+  keyEvents.subscribe(({ kind }) => {
+    if (kind === "invalidated") {
+      store.getState().openKey?.invalidate();
+    }
+  });
+  session.status.subscribe(({ state }, previous) => {
+    if (state === "connected" && previous.state !== "connected") {
+      store.getState().openKey?.invalidate();
+    }
+  });
+  return store;
+};
