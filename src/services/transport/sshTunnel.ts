@@ -11,7 +11,7 @@ import type { SshConnection } from "ssh/connection/SshConnection";
 import { parseSshPrivateKey } from "ssh/keys/importSshPrivateKey";
 import { type KeyDescription, type PublicKey, describeKey } from "ssh/keys/publicKey";
 
-const DEFAULT_SSH_PORT = 22;
+export const DEFAULT_SSH_PORT = 22;
 
 export interface HostKeyQuestion extends SocketAddress {
   presentedKey: KeyDescription;
