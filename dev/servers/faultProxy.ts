@@ -21,6 +21,8 @@ export interface FaultProxy extends SocketAddress {
   setRoundTripTime: (roundTripTimeMs: number) => void;
   /** Arms `fault` for the one connection that reaches it first. */
   injectFault: (fault: Fault) => void;
+  /** Returns false once the injected fault has happened. */
+  isFaultArmed: () => boolean;
   /** Closes every open connection at once. */
   cutConnections: () => void;
   stop: () => Promise<void>;
@@ -105,6 +107,7 @@ export const startFaultProxy = async (target: SocketAddress): Promise<FaultProxy
     injectFault: (fault) => {
       armedFault = { ...fault };
     },
+    isFaultArmed: () => armedFault !== undefined,
     cutConnections,
     stop: async () => {
       cutConnections();

@@ -22,6 +22,8 @@ export interface RedisServerOptions {
   port?: number;
   /** Extra command-line arguments, such as `["--databases", "32"]`. */
   serverArguments?: readonly string[];
+  /** The log line to wait for. By default, the one that says that the server is ready. */
+  readyPattern?: RegExp;
 }
 
 /** Starts a real server on the loopback interface, with no persistence. */
@@ -35,7 +37,7 @@ export const startRedisServer = async (options: RedisServerOptions = {}): Promis
       ...["--dir", dataDirectory, "--save", ""],
       ...(options.serverArguments ?? []),
     ],
-    /Ready to accept connections/i,
+    options.readyPattern ?? /Ready to accept connections/i,
   );
   const clients: RedisClient[] = [];
 
