@@ -79,7 +79,9 @@ const compileBytecode = (bundlePath: string): string => {
   }
   const bytecodePath = `${bundlePath}.hbc`;
   const hermesc = resolvePackageFile("hermes-compiler", `hermesc/${hermescPath}`);
-  runProgram(hermesc, ["-O", "-w", "-emit-binary", "-out", bytecodePath, bundlePath]);
+  // As in a native build, -output-source-map moves the debug information out of the bytecode.
+  const flags = ["-O", "-w", "-output-source-map", "-emit-binary"];
+  runProgram(hermesc, [...flags, "-out", bytecodePath, bundlePath]);
   return bytecodePath;
 };
 
