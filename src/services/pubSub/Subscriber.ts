@@ -57,6 +57,7 @@ export class Subscriber {
       if (status.state === "connected") {
         void this.restore();
       } else {
+        this.clearFailure();
         this.closeClient();
       }
     });
@@ -93,6 +94,11 @@ export class Subscriber {
     this.setState({ failure: undefined });
   }
 
+  /** While this is false, no error is recorded here, because the session reports the cause. */
+  private get isSessionConnected(): boolean {
+    return this.session.status.getState().state === "connected";
+  }
+
   /** Runs `task` after the earlier ones, and then closes the connection if nothing needs it. */
   private runTask<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.enqueue(async () => {
@@ -115,7 +121,9 @@ export class Subscriber {
         await change();
         return true;
       } catch (error) {
-        this.setState({ failure: { action, subscription, error: toError(error) } });
+        if (this.isSessionConnected) {
+          this.setState({ failure: { action, subscription, error: toError(error) } });
+        }
         return false;
       }
     });
@@ -164,12 +172,13 @@ export class Subscriber {
     this.setState({ subscriptions });
   }
 
-  /** `error` is dropped when the whole session is down, because the session reports that. */
   private closeClient(error?: Error): void {
     this.client?.close();
     this.client = undefined;
-    const isSessionConnected = this.session.status.getState().state === "connected";
-    this.setState({ isListening: false, connectionError: isSessionConnected ? error : undefined });
+    this.setState({
+      isListening: false,
+      connectionError: this.isSessionConnected ? error : undefined,
+    });
   }
 
   private setState(changes: Partial<SubscriberState>): void {

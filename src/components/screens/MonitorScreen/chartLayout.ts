@@ -13,6 +13,9 @@ const TICK_COUNT_HINT = 2.5;
 /** Keeps a line off the top tick, where a flat one would hide. */
 const HEADROOM_FACTOR = 1.05;
 
+/** From this fraction of a byte unit on, ticks use that unit: "1 MB" instead of "1000 KB". */
+const MIN_UNIT_FRACTION = 0.8;
+
 export type ChartUnit = "count" | "bytes";
 
 export interface ChartPoint {
@@ -51,7 +54,8 @@ export interface ChartLayout {
 /** Returns round values from 0 to above `maxValue`. Those of "bytes" are round in KB, MB or GB. */
 const getTickValues = (maxValue: number, unit: ChartUnit): number[] => {
   const axisValue = Math.max(maxValue * HEADROOM_FACTOR, MIN_AXIS_VALUE);
-  const exponent = unit === "bytes" ? Math.floor(Math.log(axisValue) / Math.log(KILOBYTE)) : 0;
+  const exponent =
+    unit === "bytes" ? Math.floor(Math.log(axisValue / MIN_UNIT_FRACTION) / Math.log(KILOBYTE)) : 0;
   const unitSize = KILOBYTE ** exponent;
   return scaleLinear([0, axisValue / unitSize], [0, 1])
     .nice(TICK_COUNT_HINT)

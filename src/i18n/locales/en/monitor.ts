@@ -36,7 +36,8 @@ export const monitor = {
   },
   refused: {
     title: "Monitor needs the INFO command",
-    noPermission: "This user isn’t allowed to run it. Ask an administrator to add +info to its ACL.",
+    noPermission:
+      "This user isn’t allowed to run it. Ask an administrator to add +info to its ACL.",
     unknownCommand: "This server has renamed or disabled it. The other tabs work without it.",
   },
   info: {

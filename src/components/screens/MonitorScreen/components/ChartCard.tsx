@@ -45,7 +45,10 @@ const AxisLabel = ({ children }: { children: string }): ReactElement => (
 /** Shows clock times when sampling has stopped, because the axis then no longer ends "now". */
 const TimeAxis = ({ layout }: { layout: ChartLayout }): ReactElement => {
   const { t } = useTranslation();
-  const isSampling = useStore(useSessionStores().monitor, (state) => !state.isPaused && !state.error);
+  const isSampling = useStore(
+    useSessionStores().monitor,
+    (state) => !state.isPaused && !state.error,
+  );
   const isLive = useIsConnected() && isSampling;
   const endTime = layout.points.at(-1)?.time;
   const [startLabel, endLabel] =
@@ -125,7 +128,15 @@ export const ChartCard = ({ title, metric, unit, tone, suffix }: ChartCardProps)
         >
           <ChartPlot layout={layout} bounds={bounds} tone={tone} selectedPoint={selectedPoint} />
           {points.length === 0 ? (
-            <View className="absolute items-center justify-center" style={{ top: bounds.top, left: bounds.left, width: bounds.right - bounds.left, height: PLOT_HEIGHT }}>
+            <View
+              className="absolute items-center justify-center"
+              style={{
+                top: bounds.top,
+                left: bounds.left,
+                width: bounds.right - bounds.left,
+                height: PLOT_HEIGHT,
+              }}
+            >
               <Text variant="caption" color="secondary" className="bg-card px-2">
                 {t(samples.length === 0 ? "monitor.chart.noSamples" : "monitor.chart.notReported")}
               </Text>

@@ -4,7 +4,7 @@ import RadioTower from "lucide-react-native/icons/radio-tower";
 import Unplug from "lucide-react-native/icons/unplug";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
 import { EmptyState } from "components/ui/EmptyState";
@@ -39,14 +39,14 @@ export const EmptyFeed = (): ReactElement => {
   const title = t(`pubSub.feed.empty.${reason}.title`);
 
   return (
-    <View
-      className="flex-1 justify-center overflow-hidden"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-    >
+    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       {height < MIN_HEIGHT_FOR_EMPTY_STATE ? (
-        <Text color="secondary" className="px-page text-center">
-          {title}
-        </Text>
+        // A tap on a scroll view dismisses the keyboard.
+        <ScrollView contentContainerClassName="grow justify-center px-page">
+          <Text color="secondary" className="text-center">
+            {title}
+          </Text>
+        </ScrollView>
       ) : (
         <EmptyState
           {...APPEARANCES[reason]}

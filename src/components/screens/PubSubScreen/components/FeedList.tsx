@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -8,26 +7,8 @@ import { useSessionStores } from "hooks/useSession";
 import type { FeedMessage } from "services/pubSub/MessageFeed";
 
 import { EmptyFeed } from "./EmptyFeed";
-import { MessageRow } from "./MessageRow";
+import { MessageList } from "./MessageList";
 import { MessageSheet } from "./MessageSheet";
-
-/** Past this offset in points the user is reading, and new messages must not move the rows. */
-const SCROLLED_OFFSET = 24;
-
-const MessageList = ({ onOpen }: { onOpen: (message: FeedMessage) => void }): ReactElement => {
-  const messages = useStore(useSessionStores().pubSub, (state) => state.feed.messages);
-  const [isScrolled, setIsScrolled] = useState(false);
-  return (
-    <FlashList
-      data={messages}
-      keyExtractor={({ id }) => String(id)}
-      renderItem={({ item }) => <MessageRow message={item} onPress={onOpen} />}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
-      maintainVisibleContentPosition={{ disabled: !isScrolled }}
-      keyboardDismissMode="on-drag"
-    />
-  );
-};
 
 export const FeedList = (): ReactElement => {
   const navigation = useAppNavigation();

@@ -2,7 +2,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import Eye from "lucide-react-native/icons/eye";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "components/ui/Button";
@@ -66,15 +66,17 @@ export const PublishPanel = (
           placeholder={t("pubSub.publish.payload")}
           value={payload}
           onChangeText={(text) => editPublishDraft({ payload: text })}
-          // A single-line field would drop the line breaks of a template at the first edit.
-          multiline={payload.includes("\n")}
-          returnKeyType="done"
+          multiline
+          height="line"
         />
         <Button
           label={t("pubSub.publish.submit")}
           isLoading={status.kind === "publishing"}
           isDisabled={!isConnected || channel === ""}
-          onPress={() => void publish()}
+          onPress={() => {
+            Keyboard.dismiss();
+            void publish();
+          }}
         />
       </View>
       <PublishOutcome status={status} />

@@ -1,4 +1,3 @@
-import Regex from "lucide-react-native/icons/regex";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { useStore } from "zustand";
 
 import { formatChannel } from "components/screens/PubSubScreen/messageText";
 import { Chip } from "components/ui/Chip";
+import { Text } from "components/ui/Text";
 import { useSessionStores } from "hooks/useSession";
 
 /** The chips are gray while their subscriptions receive nothing. */
@@ -24,17 +24,21 @@ export const SubscriptionChips = (): ReactElement | null => {
     const { isPattern } = subscription;
     const name = formatChannel(subscription.name);
     return (
-      <View key={`${String(isPattern)}:${subscription.name}`} className="max-w-60"><Chip
-        label={name}
-        accessibleName={t(`pubSub.subscribe.${isPattern ? "removePattern" : "removeChannel"}`, {
-          name,
-        })}
-        textVariant="data"
-        tone={isListening ? "violet" : "gray"}
-        icon={isPattern ? Regex : undefined}
-        trailingIcon={X}
-        onPress={() => void pubSub.getState().unsubscribe(subscription)}
-      /></View>
+      <View key={`${String(isPattern)}:${subscription.name}`} className="max-w-60">
+        <Chip
+          label={name}
+          accessibleName={t(`pubSub.subscribe.${isPattern ? "removePattern" : "removeChannel"}`, {
+            name,
+          })}
+          textVariant="data"
+          tone={isListening ? "violet" : "gray"}
+          leading={
+            isPattern && <Text variant="captionStrong">{t("pubSub.subscribe.pattern")}</Text>
+          }
+          trailingIcon={X}
+          onPress={() => void pubSub.getState().unsubscribe(subscription)}
+        />
+      </View>
     );
   });
 
