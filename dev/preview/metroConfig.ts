@@ -5,6 +5,7 @@ export const PROJECT_ROOT = path.join(__dirname, "../..");
 
 /** Metro for the browser. Its only resolver rule selects the renderer, react-native-web. */
 export const previewMetroConfig = mergeConfig(getDefaultConfig(PROJECT_ROOT), {
+  watchFolders: [PROJECT_ROOT],
   resolver: {
     platforms: ["web"],
     resolverMainFields: ["browser", "module", "main"],

@@ -4,6 +4,6 @@ export const valueViewer = {
   empty: "Empty value",
   truncated: {
     title: "Showing the first {{shownSize}} of {{fullSize}}",
-    message: "This value is truncated, so it can’t be edited here.",
+    message: "This value is truncated, so it can’t be edited or copied.",
   },
 } as const;
