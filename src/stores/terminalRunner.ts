@@ -19,6 +19,7 @@ import type { SessionContext } from "stores/createSessionStores";
 
 /** A dangerous command that waits for the user's typed confirmation. */
 export interface Confirmation {
+  id: number;
   line: CommandLine;
   danger: Danger;
   databaseIndex: number;
@@ -41,7 +42,7 @@ const containsError = (reply: Reply): boolean =>
 /** Runs command lines, and records them in the scrollback of `store` and in the history. */
 export class TerminalRunner {
   private readonly connection: TerminalConnection;
-  private lastEntryId = 0;
+  private lastId = 0;
   private isInterrupted = false;
   private hasHistoryFailed = false;
 
@@ -161,10 +162,11 @@ export class TerminalRunner {
     return isOk && !this.isInterrupted;
   }
 
-  private requestConfirmation(request: Omit<Confirmation, "answer">): Promise<boolean> {
+  private requestConfirmation(request: Omit<Confirmation, "id" | "answer">): Promise<boolean> {
     return new Promise((resolve) => {
       const confirmation: Confirmation = {
         ...request,
+        id: this.createId(),
         answer: (isConfirmed) => {
           if (this.store.getState().confirmation === confirmation) {
             this.store.setState({ confirmation: undefined });
@@ -183,10 +185,14 @@ export class TerminalRunner {
   }
 
   private addEntry(fields: Omit<ScrollbackEntry, "id">): number {
-    this.lastEntryId += 1;
-    const entry = { ...fields, id: this.lastEntryId };
+    const entry = { ...fields, id: this.createId() };
     this.store.setState({ entries: trimScrollback([...this.store.getState().entries, entry]) });
     return entry.id;
+  }
+
+  private createId(): number {
+    this.lastId += 1;
+    return this.lastId;
   }
 
   private saveHistoryEntry(command: string, ok: boolean, durationMs: number): void {

@@ -3,8 +3,8 @@ import { type StoreApi, createStore } from "zustand/vanilla";
 import { hasErrorCode } from "helpers/AppError";
 import type { ByteString } from "helpers/bytes";
 import { type CommandDocs, fetchCommandDocs } from "redis/cli/commandDocs";
+import { type Draft, findEditEnd } from "redis/cli/draft";
 import { type CommandLine, type InputError, parseInput } from "redis/cli/parseInput";
-import type { Draft } from "redis/cli/suggest";
 import { expectInteger } from "redis/reply";
 import { INITIAL_CONNECTION_STATE } from "services/terminal/connectionState";
 import { type ScrollbackEntry, formatTranscript } from "services/terminal/scrollback";
@@ -22,6 +22,8 @@ export interface TerminalState extends RunnerState {
 
   /** Replaces the draft. The cursor defaults to the end of `text`. */
   setDraft: (text: string, cursorIndex?: number) => void;
+  /** Applies an edit from the keyboard. One typed line break submits the draft instead. */
+  editDraft: (text: string) => void;
   moveCursor: (cursorIndex: number) => void;
   /** Steps through the history. After the newest entry comes the text that was being typed. */
   recallCommand: (direction: "older" | "newer") => void;
@@ -85,6 +87,20 @@ export const createTerminalStore = (
       setDraft: (text, cursorIndex) => {
         recall = undefined;
         set({ draft: createDraft(text, cursorIndex), inputError: undefined });
+      },
+
+      editDraft: (text) => {
+        const previousText = get().draft.text;
+        const cursorIndex = findEditEnd(previousText, text);
+        // In a multi-line input, some keyboards send Return as text rather than as an action.
+        if (
+          text[cursorIndex - 1] === "\n" &&
+          text.slice(0, cursorIndex - 1) + text.slice(cursorIndex) === previousText
+        ) {
+          void get().submitDraft();
+        } else {
+          get().setDraft(text, cursorIndex);
+        }
       },
 
       moveCursor: (cursorIndex) => {

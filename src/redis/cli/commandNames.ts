@@ -2,6 +2,9 @@ import { list as knownCommandNames } from "@ioredis/commands";
 
 import type { CommandDocs } from "redis/cli/commandDocs";
 
+/** Harmless commands that an empty terminal offers. */
+export const STARTER_COMMANDS = ["PING", "DBSIZE", "INFO", "SLOWLOG GET", "CLIENT LIST"];
+
 /** Offered before other names with the same prefix, in this order. */
 const FREQUENT_COMMANDS = (
   "get set del info scan ttl type hgetall hget hset lrange smembers zrange xrange expire exists " +

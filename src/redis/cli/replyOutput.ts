@@ -51,13 +51,15 @@ export const getReplyBytes = (reply: Reply): ByteString | undefined => {
 };
 
 export const countSegments = (reply: Reply): number => {
+  if (typeof reply === "string" && reply.length <= SEGMENT_LENGTH) {
+    return 1;
+  }
   if (!Array.isArray(reply)) {
     return Math.ceil((getReplyBytes(reply)?.length ?? 0) / SEGMENT_LENGTH) || 1;
   }
   let segmentCount = 0;
   for (const element of reply) {
-    const isShortString = typeof element === "string" && element.length <= SEGMENT_LENGTH;
-    segmentCount += isShortString ? 1 : countSegments(element);
+    segmentCount += countSegments(element);
   }
   return segmentCount || 1;
 };

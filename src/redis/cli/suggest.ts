@@ -3,6 +3,7 @@ import { exists, getKeyIndexes } from "@ioredis/commands";
 import { type ByteString, EMPTY_BYTES } from "helpers/bytes";
 import type { CommandDocs } from "redis/cli/commandDocs";
 import { findCommandNames, getSubcommandNames } from "redis/cli/commandNames";
+import type { Draft } from "redis/cli/draft";
 import { quoteArgument } from "redis/cli/quote";
 import { type Expectation, formatParameter, getExpectations } from "redis/cli/syntax";
 import { tokenizeLine } from "redis/cli/tokenize";
@@ -11,12 +12,6 @@ import { toKeyword } from "redis/commandName";
 export const MAX_COMPLETION_COUNT = 20;
 /** Longer input gets no suggestions, so that typing in a large pasted value stays fast. */
 const MAX_INPUT_LENGTH = 4096;
-
-/** The text of the input and the index of its cursor. */
-export interface Draft {
-  text: string;
-  cursorIndex: number;
-}
 
 export interface SuggestionSources {
   docs: CommandDocs | undefined;

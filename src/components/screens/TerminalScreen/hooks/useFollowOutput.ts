@@ -1,0 +1,41 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
+import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+
+import type { ScrollbackEntry } from "services/terminal/scrollback";
+
+/** Within this distance in points from the end, the list counts as showing the newest output. */
+const END_THRESHOLD = 120;
+
+interface FollowOutput<Item> {
+  listRef: RefObject<FlashListRef<Item> | null>;
+  isAtEnd: boolean;
+  scrollToEnd: () => void;
+  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  handleLayout: () => void;
+}
+
+/** Scrolls to each new command and reply, and keeps the end in view when the keyboard opens. */
+export const useFollowOutput = <Item>(
+  newestEntry: ScrollbackEntry | undefined,
+): FollowOutput<Item> => {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), []);
+
+  // Expanding an entry changes none of these, so the list stays where the user is reading.
+  useEffect(scrollToEnd, [scrollToEnd, newestEntry?.id, newestEntry?.output, newestEntry?.error]);
+
+  return {
+    listRef,
+    isAtEnd,
+    scrollToEnd,
+    handleScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+      setIsAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < END_THRESHOLD),
+    handleLayout: () => {
+      if (isAtEnd) {
+        scrollToEnd();
+      }
+    },
+  };
+};
