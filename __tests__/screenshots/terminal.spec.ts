@@ -1,10 +1,16 @@
 import type { AppDriver } from "__tests__/support/AppDriver";
 import { expect, test } from "__tests__/support/e2e";
+import { getKeyRow, searchKeys } from "__tests__/support/keyBrowserPage";
 import { parseCommand } from "__tests__/support/terminal";
-import { runCommands, submitCommand, swipeHistoryRow } from "__tests__/support/terminalPage";
+import {
+  runCommands,
+  submitCommand,
+  swipeHistoryRow,
+  typeConfirmation,
+} from "__tests__/support/terminalPage";
 import { SAMPLE_COMMANDS } from "dev/sampleData";
 
-/** The share of a phone's height that its keyboard leaves, plus the tab bar that it hides. */
+/** Shortens the viewport to what a keyboard leaves, plus the tab bar, which a real one hides. */
 const showKeyboard = (app: AppDriver) => {
   const { width, height } = app.page.viewportSize()!;
   return app.page.setViewportSize({ width, height: Math.round(height * 0.56) + 64 });
@@ -19,6 +25,10 @@ test.beforeEach(async ({ app, faultProxy, redis }) => {
 
 test("replies", async ({ app, redis, capture }) => {
   await capture("terminal-empty");
+  await app.openTab("Keys");
+  await searchKeys(app, "leaderboard:*");
+  await expect(getKeyRow(app, "leaderboard:2027:w02")).toBeVisible();
+  await app.openTab("Terminal");
   await runCommands(
     app,
     "HGET cart:8841 total",
@@ -47,6 +57,7 @@ test("replies", async ({ app, redis, capture }) => {
 test("notices", async ({ app, faultProxy, capture }) => {
   await runCommands(app, "SUBSCRIBE news");
   await submitCommand(app, "BLPOP jobs 0");
+  await expect(app.getButton("Stop")).toBeVisible();
   await capture("terminal-busy");
   await app.getButton("Stop").click();
 
@@ -79,7 +90,6 @@ test("sheets", async ({ app, capture }) => {
   await app.pressInSheet("Cancel");
 
   await submitCommand(app, "FLUSHDB");
-  await app.getField("Type FLUSHDB to confirm").fill("FLUSHDB");
   await capture("terminal-confirmation");
 });
 
@@ -91,8 +101,9 @@ test("keyboard", async ({ app, capture }) => {
   await app.getField("Command").fill("HGET cart");
   await capture("terminal-keyboard");
   await submitCommand(app, "CONFIG SET maxmemory 1gb");
-  await app.getField("Type CONFIG SET to confirm").fill("CONFIG");
   await capture("terminal-keyboard-confirmation");
+  await typeConfirmation(app, "CONFIG SET");
+  await capture("terminal-keyboard-confirmation-typed");
 });
 
 test("history", async ({ app, capture }) => {

@@ -13,6 +13,7 @@ import { useTerminal } from "./hooks/useTerminal";
 
 /** Below this height in points, as on a small phone with the keyboard open, output comes first. */
 const MIN_HEIGHT_FOR_TOOLBAR = 300;
+const MIN_HEIGHT_FOR_EXPLANATION = 500;
 
 export const TerminalScreen = (): ReactElement => {
   const isEmpty = useTerminal((state) => state.entries.length === 0);
@@ -20,7 +21,7 @@ export const TerminalScreen = (): ReactElement => {
   const previewLines = useTerminal((state) => state.previewLines);
   const loadDocs = useTerminal((state) => state.loadDocs);
   const isConnected = useIsConnected();
-  const [isShort, setIsShort] = useState(false);
+  const [height, setHeight] = useState(Infinity);
 
   // A busy server refuses the docs, so they are requested again after each command.
   const isIdle = useTerminal((state) => !state.isRunning);
@@ -33,11 +34,15 @@ export const TerminalScreen = (): ReactElement => {
   return (
     <View
       className="flex-1 bg-page"
-      onLayout={(event) => setIsShort(event.nativeEvent.layout.height < MIN_HEIGHT_FOR_TOOLBAR)}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
-      {!isShort && <TerminalToolbar />}
+      {height >= MIN_HEIGHT_FOR_TOOLBAR && <TerminalToolbar />}
       <View className="flex-1">
-        {isEmpty ? <TerminalEmptyState size={isShort ? "compact" : "full"} /> : <Scrollback />}
+        {isEmpty ? (
+          <TerminalEmptyState size={height < MIN_HEIGHT_FOR_EXPLANATION ? "compact" : "full"} />
+        ) : (
+          <Scrollback />
+        )}
       </View>
       <CommandBar />
       {previewLines && <PreviewSheet lines={previewLines} />}

@@ -1,3 +1,4 @@
+import { useRecyclingState } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import X from "lucide-react-native/icons/x";
@@ -23,11 +24,10 @@ export const HistoryRow = ({ entry, onPress, onDelete }: HistoryRowProps): React
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The release that ends a swipe must not count as a tap.
-  const isSwiped = useRef(false);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [entry.id]);
 
   // FlashList reuses a row for another entry, which must not inherit the swipe.
   useLayoutEffect(() => {
-    isSwiped.current = false;
     swipeableRef.current?.reset();
   }, [entry.id]);
 
@@ -40,6 +40,7 @@ export const HistoryRow = ({ entry, onPress, onDelete }: HistoryRowProps): React
   const renderDeleteButton = (): ReactElement => (
     <Pressable
       role="button"
+      aria-hidden={!isSwiped}
       onPress={onDelete}
       className="w-20 items-center justify-center gap-0.5 bg-danger active:opacity-70"
     >
@@ -55,8 +56,8 @@ export const HistoryRow = ({ entry, onPress, onDelete }: HistoryRowProps): React
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
     >
       <Pressable
         role="button"
@@ -65,7 +66,7 @@ export const HistoryRow = ({ entry, onPress, onDelete }: HistoryRowProps): React
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === "delete" && onDelete()
         }
-        onPress={() => !isSwiped.current && onPress()}
+        onPress={() => (isSwiped ? undefined : onPress())}
         className="flex-row items-center gap-3 bg-page pl-page active:bg-card"
       >
         <IconTile size="small" icon={entry.ok ? Check : X} tone={entry.ok ? "green" : "red"} />

@@ -3,26 +3,24 @@ import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 
 import { useTerminal } from "components/screens/TerminalScreen/hooks/useTerminal";
-import { Button } from "components/ui/Button";
 import { TextField } from "components/ui/TextField";
-import { useIsConnected, useSessionStores } from "hooks/useSession";
+import { useSessionStores } from "hooks/useSession";
 import type { Draft } from "redis/cli/draft";
 import { getSuggestions } from "redis/cli/suggest";
 
 import { InputErrorBanner } from "./InputErrorBanner";
 import { PromptLine } from "./PromptLine";
+import { RunButton } from "./RunButton";
 import { ShortcutRow } from "./ShortcutRow";
 
 /** The input, with everything that saves typing above it. */
 export const CommandBar = (): ReactElement => {
   const { t } = useTranslation();
-  const { setDraft, editDraft, moveCursor, submitDraft, stopCommand, getLoadedKeyNames } =
+  const { setDraft, editDraft, moveCursor, submitDraft, getLoadedKeyNames } =
     useSessionStores().terminal.getState();
   const draft = useTerminal((state) => state.draft);
   const docs = useTerminal((state) => state.docs);
   const inputError = useTerminal((state) => state.inputError);
-  const isWaiting = useTerminal((state) => state.isRunning && !state.confirmation);
-  const isConnected = useIsConnected();
   const inputRef = useRef<TextInput>(null);
   // Controlling the selection at all times would fight the keyboard, so only an insertion sets it.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
@@ -72,21 +70,7 @@ export const CommandBar = (): ReactElement => {
           }}
           onSubmitEditing={() => void submitDraft()}
         />
-        {isWaiting ? (
-          <Button
-            variant="dangerSecondary"
-            label={t("terminal.input.stop")}
-            onPress={stopCommand}
-            className="min-w-[78px]"
-          />
-        ) : (
-          <Button
-            label={t("terminal.input.run")}
-            isDisabled={!isConnected || draft.text.trim() === ""}
-            onPress={() => void submitDraft()}
-            className="min-w-[78px]"
-          />
-        )}
+        <RunButton />
       </View>
     </View>
   );

@@ -35,7 +35,7 @@ export const PromptLine = ({ hint }: { hint: SyntaxHint | undefined }): ReactEle
   }
   return (
     <View className="min-h-7 flex-row items-center gap-2 px-page pt-1">
-      {isWatching && <Badge tone="blue" label={t("terminal.input.watching")} />}
+      {isWatching && !queuedCommands && <Badge tone="blue" label={t("terminal.input.watching")} />}
       {queuedCommands && (
         <Badge
           tone="amber"

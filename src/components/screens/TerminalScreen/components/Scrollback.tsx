@@ -43,7 +43,7 @@ export const Scrollback = (): ReactElement => {
   }, [listRef, rows]);
 
   return (
-    <View className="flex-1" onLayout={handleLayout}>
+    <View className="mt-1 flex-1 border-t border-divider" onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={rows}

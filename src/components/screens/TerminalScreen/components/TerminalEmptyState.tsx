@@ -6,10 +6,11 @@ import { ScrollView, View } from "react-native";
 import { useTerminal } from "components/screens/TerminalScreen/hooks/useTerminal";
 import { Chip } from "components/ui/Chip";
 import { EmptyState } from "components/ui/EmptyState";
+import { Text } from "components/ui/Text";
 import { useConnection } from "hooks/useSession";
 import { STARTER_COMMANDS } from "redis/cli/commandNames";
 
-/** "compact" leaves out the explanation, where there is room only for the starter commands. */
+/** "compact" leaves out the icon and the explanation. */
 export const TerminalEmptyState = ({ size }: { size: "full" | "compact" }): ReactElement => {
   const { t } = useTranslation();
   const { isReadOnly } = useConnection();
@@ -26,8 +27,11 @@ export const TerminalEmptyState = ({ size }: { size: "full" | "compact" }): Reac
   return size === "compact" ? (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow justify-center px-page"
+      contentContainerClassName="grow justify-center gap-1 px-page py-2"
     >
+      <Text variant="bodyStrong" role="heading" className="text-center">
+        {t("terminal.empty.title")}
+      </Text>
       {starterChips}
     </ScrollView>
   ) : (

@@ -21,7 +21,9 @@ export const useFollowOutput = <Item>(
 ): FollowOutput<Item> => {
   const listRef = useRef<FlashListRef<Item>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
-  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), []);
+  const scrollToEnd = useCallback(() => {
+    listRef.current?.scrollToEnd({ animated: false });
+  }, []);
 
   // Expanding an entry changes none of these, so the list stays where the user is reading.
   useEffect(scrollToEnd, [scrollToEnd, newestEntry?.id, newestEntry?.output, newestEntry?.error]);
