@@ -37,6 +37,7 @@ export class RecordStorage {
   private readonly store: KeyValueStore;
   private readonly enqueue = createTaskQueue();
   private readonly cachedValues = new Map<string, unknown>();
+  private isClosed = false;
 
   constructor(store: KeyValueStore) {
     this.store = guardStore(store, "storageUnavailable");
@@ -53,6 +54,9 @@ export class RecordStorage {
   ): Promise<Value> {
     return this.enqueue(async () => {
       const key = getStorageKey(definition);
+      if (this.isClosed) {
+        throw new StorageError("storageUnavailable", `update of ${key} after removeAllAndClose`);
+      }
       const value = transform(await this.read(definition));
       const json = JSON.stringify(value);
       const { length } = encodeUtf8(json);
@@ -71,6 +75,15 @@ export class RecordStorage {
     return this.enqueue(() => {
       this.cachedValues.clear();
       return removeKeys(this.store, predicate);
+    });
+  }
+
+  /** Removes every record. Once that succeeds, updates reject, so no late write restores one. */
+  removeAllAndClose(): Promise<void> {
+    return this.enqueue(async () => {
+      this.cachedValues.clear();
+      await removeKeys(this.store, () => true);
+      this.isClosed = true;
     });
   }
 

@@ -1,0 +1,16 @@
+import { guardStore, removeKeys } from "services/storage/guardStore";
+import type { AppStores } from "stores/createAppStores";
+
+/**
+ * Closes every session, and removes every cached export, secret and record. After it resolves,
+ * `stores` accept no more writes, so the app must restart. After it rejects, it can run again.
+ */
+export const deleteAllData = async ({ adapters, records, sessions }: AppStores): Promise<void> => {
+  const { sessionStores, discard } = sessions.getState();
+  Object.keys(sessionStores).forEach(discard);
+
+  await adapters.fileSharing.removeSharedFiles();
+  // Secrets go first: a failure must not leave them behind an empty Connections list.
+  await removeKeys(guardStore(adapters.secrets, "secretStoreUnavailable"), () => true);
+  await records.removeAllAndClose();
+};
