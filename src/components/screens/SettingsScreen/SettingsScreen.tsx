@@ -81,7 +81,10 @@ export const SettingsScreen = (): ReactElement => {
           </ListGroup>
           <ListGroup title={t("settings.groups.about")}>
             <ListRow title={t("settings.version")} value={APP_VERSION} />
-            <ListRow title={t("settings.privacy.title")} subtitle={t("settings.privacy.statement")} />
+            <ListRow
+              title={t("settings.privacy.title")}
+              subtitle={t("settings.privacy.statement")}
+            />
             <ListRow title={t("settings.fonts.title")} subtitle={t("settings.fonts.credits")} />
           </ListGroup>
           <DeleteAllDataSection />
