@@ -2,7 +2,12 @@ import { expect, test } from "__tests__/support/keyDetailPage";
 import { MAX_VALUE_LENGTH } from "config/limits";
 import { encodeUtf8 } from "helpers/bytes";
 
-test("acceptance 5: a TTL of 60 s counts down, and Persist removes it", async ({ app, server, detail, run }) => {
+test("acceptance 5: a TTL of 60 s counts down, and Persist removes it", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
   await run("SET tmp value");
   await app.connect(server);
   await detail.open("tmp");
@@ -61,7 +66,12 @@ test("resolves a conflict with Reload or Overwrite", async ({ app, server, detai
   expect(await run("GET mode")).toBe("mine");
 });
 
-test("keeps the draft through a refusal, a lost reply and the deletion of the key", async ({ app, faultProxy, detail, run }) => {
+test("keeps the draft through a refusal, a lost reply and the deletion of the key", async ({
+  app,
+  faultProxy,
+  detail,
+  run,
+}) => {
   await run("SET note loaded");
   await app.connect(faultProxy);
   await detail.open("note");
@@ -113,7 +123,12 @@ test("pushes once for a double tap", async ({ app, faultProxy, detail, run }) =>
   expect(await run("LRANGE queue 0 -1")).toEqual(["first", "second"]);
 });
 
-test("asks before it sets a list item without a script, and refuses a shifted one", async ({ app, server, detail, run }) => {
+test("asks before it sets a list item without a script, and refuses a shifted one", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
   await run("RPUSH queue a b c");
   await run("ACL SETUSER app on nopass ~* +@read +@write");
   await app.connect({ ...server, username: "app" });
@@ -149,7 +164,12 @@ test("disables Copy and Edit for a string over 1 MB", async ({ app, server, deta
   await expect(app.getButton("Copy")).toBeDisabled();
 });
 
-test("offers the terminal for a type without a viewer", async ({ app, vectorSetProxy, detail, run }) => {
+test("offers the terminal for a type without a viewer", async ({
+  app,
+  vectorSetProxy,
+  detail,
+  run,
+}) => {
   await run("SADD embeddings a");
   await app.connect(vectorSetProxy);
   await detail.open("embeddings");
@@ -158,7 +178,12 @@ test("offers the terminal for a type without a viewer", async ({ app, vectorSetP
   await expect(app.page.getByRole("tab", { name: "Terminal", selected: true })).toBeVisible();
 });
 
-test("offers the terminal while a script blocks the server", async ({ app, server, detail, run }) => {
+test("offers the terminal while a script blocks the server", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
   await run("SET note value");
   await run("CONFIG SET lua-time-limit 10");
   await app.connect(server);

@@ -30,7 +30,12 @@ test("creates, edits, renames and deletes a string", async ({ app, server, detai
   expect(await run("DBSIZE")).toBe(0);
 });
 
-test("creates a hash, and adds, edits, filters and deletes its fields", async ({ app, server, detail, run }) => {
+test("creates a hash, and adds, edits, filters and deletes its fields", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
   await app.connect(server);
   await detail.submitNewKey("Hash", { Name: "cart", Field: "qty", Value: "2" });
 
@@ -53,7 +58,12 @@ test("creates a hash, and adds, edits, filters and deletes its fields", async ({
   expect(await run("HGETALL cart")).toEqual(["qty", "3"]);
 });
 
-test("creates a list, and pushes, edits, pages and deletes its items", async ({ app, server, detail, run }) => {
+test("creates a list, and pushes, edits, pages and deletes its items", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
   await app.connect(server);
   await detail.submitNewKey("List", { Name: "queue", Item: "middle" });
   for (const end of ["left", "right"]) {
@@ -79,7 +89,12 @@ test("creates a list, and pushes, edits, pages and deletes its items", async ({ 
   }).toPass();
 });
 
-test("creates a set, and deletes the key with its last member", async ({ app, server, detail, run }) => {
+test("creates a set, and deletes the key with its last member", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
   await app.connect(server);
   await detail.submitNewKey("Set", { Name: "tags", Member: "cotton" });
   await app.getButton("Add member").click();
@@ -97,7 +112,12 @@ test("creates a set, and deletes the key with its last member", async ({ app, se
   expect(await run("EXISTS tags")).toBe(0);
 });
 
-test("creates a sorted set, and adds, rescores and deletes its members", async ({ app, server, detail, run }) => {
+test("creates a sorted set, and adds, rescores and deletes its members", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
   await app.connect(server);
   await detail.submitNewKey("Sorted Set", { Name: "ranks", Member: "ada", Score: "1,5" });
   await expect(app.getButton("ada 1.5")).toBeVisible();
@@ -120,7 +140,12 @@ test("creates a sorted set, and adds, rescores and deletes its members", async (
 
 test("creates a stream, and adds and deletes its entries", async ({ app, server, detail, run }) => {
   await app.connect(server);
-  await detail.submitNewKey("Stream", { Name: "events", "Entry ID": "1700000000000-0", Field: "event", Value: "paid" });
+  await detail.submitNewKey("Stream", {
+    Name: "events",
+    "Entry ID": "1700000000000-0",
+    Field: "event",
+    Value: "paid",
+  });
   await expect(app.getText(/Nov 2023/)).toBeVisible();
 
   await app.getButton("Add entry").click();

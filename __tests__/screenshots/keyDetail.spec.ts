@@ -1,3 +1,4 @@
+import { searchKeys } from "__tests__/support/keyBrowserPage";
 import { expect, test } from "__tests__/support/keyDetailPage";
 import { MAX_VALUE_LENGTH } from "config/limits";
 import { SAMPLE_COMMANDS } from "dev/sampleData";
@@ -122,7 +123,7 @@ test("stream and new key", async ({ app, server, detail, run, capture }) => {
   await capture("key-stream-entry");
   await app.getButton("event shipped", app.getSheet()).click();
   await capture("key-stream-value");
-  await app.pressInSheet("Delete");
+  await app.pressInSheet("Delete entry");
   await app.pressInSheet("Cancel");
   await run("XTRIM events:orders MAXLEN 0");
   await app.getButton("Refresh").click();
@@ -151,7 +152,9 @@ test("unusual keys", async ({ app, vectorSetProxy, detail, run, capture }) => {
   await capture("key-other-type");
   await detail.goBack();
 
-  await detail.open(longName);
+  await searchKeys(app, "report:*");
+  await app.getButton(/^report:/).click();
+  await expect(app.getButton("Edit")).toBeDisabled();
   await capture("key-string-truncated");
   await detail.goBack();
 

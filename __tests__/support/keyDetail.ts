@@ -35,7 +35,17 @@ export const showKey = async (stores: SessionStores, name = "key", knownTypeName
   await waitForLoad();
   const events: KeyEvent[] = [];
   stores.keyEvents.subscribe((event) => events.push(event));
-  return { stores, openKey, events, getState, getContent, getRows, getElement, createEdit, waitForLoad };
+  return {
+    stores,
+    openKey,
+    events,
+    getState,
+    getContent,
+    getRows,
+    getElement,
+    createEdit,
+    waitForLoad,
+  };
 };
 
 /** Runs a real server, and a fresh app whose user may or may not run scripts, for each test. */
@@ -49,6 +59,7 @@ export const setUpKeyDetail = (hasScripting = true) => {
     context,
     connect,
     run: createTestHelpers(context).run,
-    open: async (name?: string, knownTypeName?: string) => showKey(await connect(), name, knownTypeName),
+    open: async (name?: string, knownTypeName?: string) =>
+      showKey(await connect(), name, knownTypeName),
   };
 };

@@ -84,7 +84,9 @@ export const test = baseTest.extend<Fixtures>({
       const serverSocket = net.connect(server.port, server.host).setEncoding("latin1");
       clientSocket.on("error", () => serverSocket.destroy()).pipe(serverSocket);
       serverSocket
-        .on("data", (data: string) => clientSocket.write(data.replaceAll("+set\r\n", "+vectorset\r\n"), "latin1"))
+        .on("data", (data: string) =>
+          clientSocket.write(data.replaceAll("+set\r\n", "+vectorset\r\n"), "latin1"),
+        )
         .on("error", () => clientSocket.destroy())
         .on("close", () => clientSocket.destroy());
     });

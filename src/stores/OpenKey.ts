@@ -27,7 +27,7 @@ import {
 } from "services/keyEditing/keyWrites";
 import type { SessionContext } from "stores/createSessionStores";
 import type { KeyEvent } from "stores/keyEvents";
-import { type LoadedKey, type OpenKeyState, toLoadedKey } from "stores/openKeyState";
+import { type LoadedKey, type OpenKeyState, toExpiryTime, toLoadedKey } from "stores/openKeyState";
 
 /** Error codes which show that the loaded content differs, or may differ, from the server's. */
 const STALE_CONTENT_CODES = [
@@ -139,10 +139,7 @@ export class OpenKey {
       await (ttlSeconds === null
         ? persistKey(this.sender, name)
         : setKeyTtl(this.sender, name, ttlSeconds));
-      this.setKey({
-        ...key,
-        expiresAt: ttlSeconds === null ? null : Date.now() + ttlSeconds * 1000,
-      });
+      this.setKey({ ...key, expiresAt: toExpiryTime(ttlSeconds) });
     });
   }
 

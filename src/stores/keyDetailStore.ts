@@ -4,6 +4,7 @@ import { createKey } from "redis/commands/createKey";
 import type { NewKey } from "services/keyEditing/keyForms";
 import type { OpenKey } from "stores/OpenKey";
 import type { SessionContext } from "stores/createSessionStores";
+import { toExpiryTime } from "stores/openKeyState";
 
 interface KeyDetailState {
   /** The key that Key detail shows, and that the key editor above it writes to. */
@@ -31,7 +32,7 @@ export const createKeyDetailStore = ({ session, keyEvents }: SessionContext): Ke
 
     createKey: async ({ name, content, ttlSeconds }, databaseIndex) => {
       await createKey(session.getSender(databaseIndex), name, content, ttlSeconds);
-      const expiresAt = ttlSeconds === undefined ? null : Date.now() + ttlSeconds * 1000;
+      const expiresAt = toExpiryTime(ttlSeconds ?? null);
       if (session.status.getState().currentDb === databaseIndex) {
         keyEvents.emit({ kind: "changed", name, type: content.type, expiresAt });
       }

@@ -25,6 +25,9 @@ export interface OpenKeyState {
   isDeleted: boolean;
 }
 
+export const toExpiryTime = (ttlSeconds: number | null): number | null =>
+  ttlSeconds === null ? null : Date.now() + ttlSeconds * 1000;
+
 export const toLoadedKey = (
   content: KeyContent,
   { ttlMs, memoryByteCount }: KeyMetadata,

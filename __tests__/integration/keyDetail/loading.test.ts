@@ -19,6 +19,7 @@ describe("opening a key", () => {
     try {
       const stores = await connect(proxy);
       await waitUntil(() => stores.session.status.getState().serverDetails);
+      await stores.keyBrowser.getState().setVisible(true);
       proxy.resetRoundTripCount();
       const { getContent } = await showKey(stores, "key", type);
       expect([getContent().type, proxy.getRoundTripCount()]).toEqual([type, 1]);
@@ -97,7 +98,10 @@ describe("keeping the open key current", () => {
     const { stores, openKey, getState } = await open();
     stores.session.disconnect();
     await openKey.refresh();
-    expect(getState()).toMatchObject({ key: { content: { value: "a" } }, loadError: { code: "notConnected" } });
+    expect(getState()).toMatchObject({
+      key: { content: { value: "a" } },
+      loadError: { code: "notConnected" },
+    });
   });
 
   it("reloads after a reconnect", async () => {
@@ -155,7 +159,14 @@ describe("paging and filtering", () => {
     await run("SADD key apple banana");
     const { openKey, getRows } = await open();
     const shownIds = new Set<string>();
-    openKey.state.subscribe(() => shownIds.add(getRows().map(({ id }) => id).sort().join()));
+    openKey.state.subscribe(() =>
+      shownIds.add(
+        getRows()
+          .map(({ id }) => id)
+          .sort()
+          .join(),
+      ),
+    );
     const firstQuery = openKey.changeQuery({ pattern: asBytes("a*") });
     await Promise.resolve();
     await Promise.all([firstQuery, openKey.changeQuery({ pattern: asBytes("b*") })]);

@@ -39,7 +39,10 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
     it("changes the server and the view", async () => {
       const { save, createEdit } = await openAndEdit();
       await save();
-      expect([await run(READ_LINES[type]), createEdit("").expectedValue]).toEqual([expectedData, "2"]);
+      expect([await run(READ_LINES[type]), createEdit("").expectedValue]).toEqual([
+        expectedData,
+        "2",
+      ]);
     });
 
     it("keeps the TTL", async () => {
@@ -87,7 +90,9 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
       const { openKey } = await open();
       await openKey.rename(asBytes("renamed"));
       await openKey.addElement(addition);
-      expect(JSON.stringify(await run(READ_LINES[type].replace("key", "renamed")))).toContain("new");
+      expect(JSON.stringify(await run(READ_LINES[type].replace("key", "renamed")))).toContain(
+        "new",
+      );
     });
 
     it("closes the key with its removal only when the server drops the key", async () => {
@@ -95,42 +100,47 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
       const { openKey, getElement, getState, events } = await open();
       await openKey.removeElement(getElement(0));
       const isGone = (await run("EXISTS key")) === 0;
-      expect([getState().isDeleted, events[0].kind]).toEqual(isGone ? [true, "removed"] : [false, "changed"]);
+      expect([getState().isDeleted, events[0].kind]).toEqual(
+        isGone ? [true, "removed"] : [false, "changed"],
+      );
     });
   });
 
-  describe.each(EDITS.filter(({ type }) => type !== "list"))("a conflict in a $type", ({ type, expectedData }) => {
-    const CHANGE_LINES = { string: "SET key 7", hash: "HSET key a 7", zset: "ZADD key 7 a" };
+  describe.each(EDITS.filter(({ type }) => type !== "list"))(
+    "a conflict in a $type",
+    ({ type, expectedData }) => {
+      const CHANGE_LINES = { string: "SET key 7", hash: "HSET key a 7", zset: "ZADD key 7 a" };
 
-    const causeConflict = async () => {
-      await run(SEED_LINES[type]);
-      const detail = await open();
-      const edit = detail.createEdit("2");
-      detail.openKey.setVisible(false);
-      await run(CHANGE_LINES[type]);
-      const error = await detail.openKey.saveValue(edit).catch((thrown) => thrown);
-      return { ...detail, edit, error };
-    };
+      const causeConflict = async () => {
+        await run(SEED_LINES[type]);
+        const detail = await open();
+        const edit = detail.createEdit("2");
+        detail.openKey.setVisible(false);
+        await run(CHANGE_LINES[type]);
+        const error = await detail.openKey.saveValue(edit).catch((thrown) => thrown);
+        return { ...detail, edit, error };
+      };
 
-    it("reports the server's value and writes nothing", async () => {
-      const { error } = await causeConflict();
-      expect(error).toMatchObject({ code: "conflict", currentValue: "7" });
-      expect(await run(READ_LINES[type])).toContain("7");
-    });
+      it("reports the server's value and writes nothing", async () => {
+        const { error } = await causeConflict();
+        expect(error).toMatchObject({ code: "conflict", currentValue: "7" });
+        expect(await run(READ_LINES[type])).toContain("7");
+      });
 
-    it("is overwritten once the user has seen the server's value", async () => {
-      const { openKey, edit, error } = await causeConflict();
-      await openKey.saveValue({ ...edit, expectedValue: error.currentValue });
-      expect(await run(READ_LINES[type])).toEqual(expectedData);
-    });
+      it("is overwritten once the user has seen the server's value", async () => {
+        const { openKey, edit, error } = await causeConflict();
+        await openKey.saveValue({ ...edit, expectedValue: error.currentValue });
+        expect(await run(READ_LINES[type])).toEqual(expectedData);
+      });
 
-    it("shows the server's value when the user leaves the editor", async () => {
-      const { openKey, createEdit, waitForLoad } = await causeConflict();
-      openKey.setVisible(true);
-      await waitForLoad();
-      expect(createEdit("").expectedValue).toBe("7");
-    });
-  });
+      it("shows the server's value when the user leaves the editor", async () => {
+        const { openKey, createEdit, waitForLoad } = await causeConflict();
+        openKey.setVisible(true);
+        await waitForLoad();
+        expect(createEdit("").expectedValue).toBe("7");
+      });
+    },
+  );
 
   it("leaves a shifted list untouched, also when the session reconnected under the editor", async () => {
     await run("RPUSH key a b b c");
@@ -156,7 +166,9 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
     await run("SET key", json);
     const { openKey, createEdit } = await open();
     const draft = createDraft(asBytes(json), "json");
-    await openKey.saveValue(createEdit(parseDraft({ ...draft, text: draft.text.replace("true", "false") }).value));
+    await openKey.saveValue(
+      createEdit(parseDraft({ ...draft, text: draft.text.replace("true", "false") }).value),
+    );
     expect(await run("GET key")).toBe(json.replace("true", "false"));
   });
 
@@ -165,12 +177,16 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
       const { stores, events } = await open("other");
       await stores.keyDetail.getState().createKey({ name: KEY, content, ttlSeconds: 1000 }, 0);
       expect(await run("TTL key")).toBeGreaterThan(900);
-      expect(events).toEqual([{ kind: "changed", name: "key", type: content.type, expiresAt: expect.any(Number) }]);
+      expect(events).toEqual([
+        { kind: "changed", name: "key", type: content.type, expiresAt: expect.any(Number) },
+      ]);
     });
 
     it("is refused for an existing name", async () => {
       await run("SET key theirs");
-      const creation = (await connect()).keyDetail.getState().createKey({ name: KEY, content, ttlSeconds: undefined }, 0);
+      const creation = (await connect()).keyDetail
+        .getState()
+        .createKey({ name: KEY, content, ttlSeconds: undefined }, 0);
       await expect(creation).rejects.toMatchObject({ code: "keyExists" });
       expect(await run("GET key")).toBe("theirs");
     });

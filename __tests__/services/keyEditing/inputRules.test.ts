@@ -11,11 +11,14 @@ describe("parseTtlInput", () => {
     expect(parseTtlInput({ amount, unit })).toEqual({ value: expectedSeconds });
   });
 
-  it.each(["", "0", "-1", "1.5", "1,5", "1e3", "0x10", "2147483648"])("refuses %p seconds", (amount) => {
-    expect(parseTtlInput({ amount, unit: "s" })).toEqual({
-      error: "Enter a whole number from 1 to 2,147,483,647.",
-    });
-  });
+  it.each(["", "0", "-1", "1.5", "1,5", "1e3", "0x10", "2147483648"])(
+    "refuses %p seconds",
+    (amount) => {
+      expect(parseTtlInput({ amount, unit: "s" })).toEqual({
+        error: "Enter a whole number from 1 to 2,147,483,647.",
+      });
+    },
+  );
 
   it("states the limit in the selected unit", () => {
     expect(parseTtlInput({ amount: "30000", unit: "d" }).error).toContain("1 to 24,855");
@@ -46,9 +49,12 @@ describe("parseScoreInput", () => {
     expect(parseScoreInput("1,500", "en-US").error).toContain("thousands separator");
   });
 
-  it.each(["", " ", "inf", "Infinity", "NaN", "1e999", "0x10", "1,2,3", "1.000,5", "-"])("refuses %p", (text) => {
-    expect(parseScoreInput(text, "de-DE").error).toContain("finite number");
-  });
+  it.each(["", " ", "inf", "Infinity", "NaN", "1e999", "0x10", "1,2,3", "1.000,5", "-"])(
+    "refuses %p",
+    (text) => {
+      expect(parseScoreInput(text, "de-DE").error).toContain("finite number");
+    },
+  );
 });
 
 describe("toFilterPattern", () => {

@@ -5,7 +5,11 @@ import {
   newKeyFormSchema,
 } from "services/keyEditing/keyForms";
 
-const parseForm = (type: NewKeyForm["type"], elements: object[], inputs: Partial<NewKeyForm> = {}) =>
+const parseForm = (
+  type: NewKeyForm["type"],
+  elements: object[],
+  inputs: Partial<NewKeyForm> = {},
+) =>
   newKeyFormSchema.safeParse({
     ...createContentForm(type),
     name: "key",
@@ -27,7 +31,9 @@ describe("newKeyFormSchema", () => {
   });
 
   it("converts the TTL to seconds", () => {
-    expect(parseForm("string", [{}], { ttl: { amount: "2", unit: "h" } }).data.ttlSeconds).toBe(7200);
+    expect(parseForm("string", [{}], { ttl: { amount: "2", unit: "h" } }).data.ttlSeconds).toBe(
+      7200,
+    );
   });
 
   it("keeps the spaces around a name", () => {
@@ -35,12 +41,18 @@ describe("newKeyFormSchema", () => {
   });
 
   it("reports every invalid input at once", () => {
-    const result = parseForm("zset", [{ score: "x" }], { name: "", ttl: { amount: "0", unit: "s" } });
+    const result = parseForm("zset", [{ score: "x" }], {
+      name: "",
+      ttl: { amount: "0", unit: "s" },
+    });
     expect(getErrorPaths(result)).toEqual(["name", "elements.0.value", "elements.0.score", "ttl"]);
   });
 
   it("ignores the inputs of other types", () => {
-    expect(parseForm("list", [{ value: "a", score: "x" }]).data.content).toEqual({ type: "list", items: ["a"] });
+    expect(parseForm("list", [{ value: "a", score: "x" }]).data.content).toEqual({
+      type: "list",
+      items: ["a"],
+    });
   });
 
   it.each([
@@ -52,24 +64,41 @@ describe("newKeyFormSchema", () => {
   });
 
   it("keeps a repeated field of a stream entry", () => {
-    const { data } = parseForm("stream", [{ field: "a", value: "1" }, { field: "a", value: "2" }]);
-    expect(data.content).toMatchObject({ fields: [["a", "1"], ["a", "2"]] });
+    const { data } = parseForm("stream", [
+      { field: "a", value: "1" },
+      { field: "a", value: "2" },
+    ]);
+    expect(data.content).toMatchObject({
+      fields: [
+        ["a", "1"],
+        ["a", "2"],
+      ],
+    });
   });
 
   it("uses an automatic ID for a blank entry ID", () => {
-    expect(parseForm("stream", [{ field: "a" }], { entryId: " " }).data.content).toMatchObject({ id: "*" });
+    expect(parseForm("stream", [{ field: "a" }], { entryId: " " }).data.content).toMatchObject({
+      id: "*",
+    });
   });
 
   it("keeps a typed escape as four characters by default", () => {
-    expect(parseForm("string", [{ value: "\\x41" }]).data.content).toMatchObject({ value: "\\x41" });
+    expect(parseForm("string", [{ value: "\\x41" }]).data.content).toMatchObject({
+      value: "\\x41",
+    });
   });
 
   it("reads escapes in the name and the value when they are turned on", () => {
-    const { data } = parseForm("string", [{ value: "\\x00" }], { name: "u:\\xff", encoding: "escaped" });
+    const { data } = parseForm("string", [{ value: "\\x00" }], {
+      name: "u:\\xff",
+      encoding: "escaped",
+    });
     expect(data).toMatchObject({ name: "u:\xff", content: { value: "\x00" } });
   });
 
   it("reports an incomplete escape beside its input", () => {
-    expect(getErrorPaths(parseForm("string", [{ value: "\\x4" }], { encoding: "escaped" }))).toEqual(["elements.0.value"]);
+    expect(
+      getErrorPaths(parseForm("string", [{ value: "\\x4" }], { encoding: "escaped" })),
+    ).toEqual(["elements.0.value"]);
   });
 });

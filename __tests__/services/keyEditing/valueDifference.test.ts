@@ -6,7 +6,11 @@ const getExcerpt = (value: string, other: string) =>
 
 describe("getDifferenceExcerpt", () => {
   it("separates the changed part from the shared ends", () => {
-    expect(getExcerpt('{"limit":30}', '{"limit":5}')).toEqual({ before: '{"limit":', changed: "30", after: "}" });
+    expect(getExcerpt('{"limit":30}', '{"limit":5}')).toEqual({
+      before: '{"limit":',
+      changed: "30",
+      after: "}",
+    });
   });
 
   it("has no changed part when the other value only adds bytes", () => {
@@ -17,7 +21,11 @@ describe("getDifferenceExcerpt", () => {
     ["é", "è"],
     ["é", "ũ"],
   ])("keeps %s whole beside %s, with which it shares a byte", (character, otherCharacter) => {
-    expect(getExcerpt(`a${character}b`, `a${otherCharacter}b`)).toEqual({ before: "a", changed: character, after: "b" });
+    expect(getExcerpt(`a${character}b`, `a${otherCharacter}b`)).toEqual({
+      before: "a",
+      changed: character,
+      after: "b",
+    });
   });
 
   it("shows only the surroundings of a change deep inside a large value", () => {

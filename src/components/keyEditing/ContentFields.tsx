@@ -78,7 +78,7 @@ const ElementFields = ({ type, index }: { type: KeyType; index: number }): React
               index === 0 ? label : t("keyDetail.form.numbered", { label, position: index + 1 })
             }
             // A single-line input would drop the line breaks of pasted text.
-            multiline={input.name === "value"}
+            multiline={input.label === "value" || input.label === "item"}
           />
         );
       })}

@@ -23,12 +23,14 @@ const ExpiryPreview = ({ ttlSeconds }: { ttlSeconds: number }): ReactElement => 
 };
 
 interface TtlFieldProps extends Omit<TextFieldProps, "value" | "onChange"> {
+  /** Shown in place of the expiry time until the input is valid. */
+  hint: string;
   value: TtlInput;
   onChange: (value: TtlInput) => void;
 }
 
 /** An amount, its unit, and the time at which such a TTL would end. */
-export const TtlField = ({ value, onChange, ...props }: TtlFieldProps): ReactElement => {
+export const TtlField = ({ value, onChange, hint, ...props }: TtlFieldProps): ReactElement => {
   const { t } = useTranslation();
   const ttlSeconds = parseTtlInput(value).value;
   return (
@@ -49,9 +51,13 @@ export const TtlField = ({ value, onChange, ...props }: TtlFieldProps): ReactEle
         value={value.unit}
         onChange={(unit) => onChange({ ...value, unit })}
       />
-      <View className="min-h-5">
-        {ttlSeconds !== undefined && <ExpiryPreview ttlSeconds={ttlSeconds} />}
-      </View>
+      {ttlSeconds === undefined ? (
+        <Text variant="small" color="secondary">
+          {hint}
+        </Text>
+      ) : (
+        <ExpiryPreview ttlSeconds={ttlSeconds} />
+      )}
     </View>
   );
 };

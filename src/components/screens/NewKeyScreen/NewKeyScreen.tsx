@@ -83,11 +83,7 @@ export const NewKeyScreen = (): ReactElement => {
           name="type"
           render={({ field }) => <TypePicker value={field.value} onChange={field.onChange} />}
         />
-        <FormField
-          name="name"
-          label={t("keyDetail.newKey.name")}
-          placeholder={t("keyDetail.newKey.namePlaceholder")}
-        />
+        <FormField name="name" label={t("keyDetail.newKey.name")} />
         <ContentFields elementCount="many" />
         <Controller
           control={form.control}
@@ -96,7 +92,7 @@ export const NewKeyScreen = (): ReactElement => {
             <TtlField
               ref={field.ref}
               label={t("keyDetail.ttl.optionalAmount")}
-              placeholder={t("keyDetail.ttl.placeholder")}
+              hint={t("keyDetail.ttl.optionalHint")}
               value={field.value}
               onChange={field.onChange}
               error={fieldState.error?.message}

@@ -23,7 +23,7 @@ export const CardRow = ({ index, rowCount, onPress, children }: CardRowProps): R
       index === rowCount - 1 && "rounded-b-card",
     )}
   >
-    {index > 0 && <View className="h-px bg-divider" />}
+    <View className={clsx("h-px", index > 0 ? "bg-divider" : "bg-transparent")} />
     <View className="min-h-12 flex-row items-center gap-2 py-2.5">
       <View className="flex-1">{children}</View>
       <Icon icon={ChevronRight} size={16} color="secondary" />

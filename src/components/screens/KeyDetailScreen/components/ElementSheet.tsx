@@ -4,7 +4,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import moment from "moment";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 
 import { ValueViewer } from "components/ValueViewer/ValueViewer";
 import type { ValueFormat } from "components/ValueViewer/valueFormat";
@@ -30,6 +30,7 @@ import type { KeyElement } from "services/keyEditing/keyWrites";
 
 import { CopyValueButton } from "./CopyValueButton";
 import { EntryFields, type EntryPair } from "./EntryFields";
+import { getCompactHeight } from "./getCompactHeight";
 
 const getHeading = ({ type, row }: KeyElement): Pick<SheetProps, "title" | "subtitle"> => {
   switch (type) {
@@ -90,6 +91,8 @@ export const ElementSheet = ({
   const [format, setFormat] = useState<ValueFormat>();
   const [selectedPair, setSelectedPair] = useState<EntryPair>();
   const followUp = useRef<() => void>(undefined);
+  const { fontScale } = useWindowDimensions();
+  const compactHeight = getCompactHeight(element);
   const editable = findEditableValue(element);
   const hasEditAction = !isReadOnly && element.type !== "set" && element.type !== "stream";
   const value = selectedPair?.[1] ?? getElementValue(element);
@@ -101,7 +104,7 @@ export const ElementSheet = ({
 
   return (
     <Sheet
-      size="full"
+      size={compactHeight === undefined ? "full" : "content"}
       isOpen={isOpen}
       onClose={() => setIsOpen(false)}
       onDismissed={() => {
@@ -110,7 +113,9 @@ export const ElementSheet = ({
       }}
       {...getHeading(element)}
     >
-      <View className="flex-1">
+      <View
+        style={compactHeight === undefined ? { flex: 1 } : { height: compactHeight * fontScale }}
+      >
         {element.type === "stream" ? (
           <EntryFields
             pairs={element.row.fields}
@@ -134,7 +139,7 @@ export const ElementSheet = ({
             <Button
               variant="dangerSecondary"
               icon={Trash2}
-              label={t("common.delete")}
+              label={t(selectedPair ? "keyDetail.types.stream.delete" : "common.delete")}
               isDisabled={!canRemoveElement(element) || !isConnected}
               onPress={() => closeAndRun(() => onDelete(element))}
             />

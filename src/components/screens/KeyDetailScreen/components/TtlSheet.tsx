@@ -57,6 +57,7 @@ const TtlForm = ({ openKey, isOpen, onClose, onOpenTerminal }: KeySheetProps): R
       {key && <CurrentTtl expiresAt={key.expiresAt} />}
       <TtlField
         label={t("keyDetail.ttl.amount")}
+        hint={t("keyDetail.ttl.hint")}
         value={input}
         onChange={(newInput) => {
           setInput(newInput);
