@@ -21,6 +21,11 @@
         max-width: 430px;
         margin: 0 auto;
       }
+      /* On a phone, a covered screen keeps its layout, and so its lists keep their scroll offset. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       textarea {
         field-sizing: content;
       }

@@ -18,6 +18,9 @@ import { useOpenSession } from "hooks/useOpenSession";
 import { useAppColorScheme } from "hooks/useTheme";
 import type { Connection } from "services/connections/connection";
 
+/** Below the 400 ms after which Android opens its menu, so that the release is never also a tap. */
+const LONG_PRESS_DELAY_MS = 300;
+
 const CardContent = ({ connection }: { connection: Connection }): ReactElement => {
   const { t } = useTranslation();
   const status = useStore(useAppStores().sessions, ({ statuses }) => statuses[connection.id]);
@@ -79,6 +82,7 @@ export const ConnectionCard = ({ connection }: { connection: Connection }): Reac
             }
             onPress={() => openSession(connection.id)}
             onLongPress={onLongPress}
+            delayLongPress={LONG_PRESS_DELAY_MS}
             className="gap-3 rounded-card bg-card p-4 active:opacity-70"
           >
             <CardContent connection={connection} />

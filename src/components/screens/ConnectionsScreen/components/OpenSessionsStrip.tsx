@@ -23,6 +23,7 @@ export const OpenSessionsStrip = (): ReactElement | null => {
       </Text>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-page"
       >
