@@ -129,8 +129,13 @@ export const createKeyBrowserStore = (context: SessionContext): KeyBrowserStore 
     );
 
     bulkDelete.subscribe(({ operation }) => {
-      if (operation?.phase === "finished") {
+      if (operation?.phase === "deleting" || operation?.phase === "finished") {
         set({ selectedNames: undefined });
+      }
+      if (operation?.phase === "finished") {
+        // Deleting all matches empties the loaded pages, so the list needs the keys that are left.
+        isOutdated ||= operation.plan.query !== undefined && !search.progress.isComplete;
+        void updateIfOutdated();
         void search.updateTotalKeyCount();
       }
     });

@@ -134,6 +134,7 @@ export class KeySearch {
   private restartScanner(): void {
     this.scanner = new KeyScanner(this.options.sender, this.options.query);
     this.unconfirmedNames = new Set();
+    this.shouldReplaceList = false;
   }
 
   private async runScan(activity: SearchActivity, needsMoreKeys: () => boolean): Promise<void> {

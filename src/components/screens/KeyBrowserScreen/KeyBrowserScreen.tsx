@@ -18,7 +18,8 @@ import { useKeyBrowser, useKeyBrowserState } from "./hooks/useKeyBrowser";
 /** A search keeps its controls in view. Plain browsing has them after the last row. */
 const selectScanControlsPosition = (state: KeyBrowserState): "pinned" | "listEnd" | "hidden" => {
   const { progress, activity, keyCount, error } = state;
-  if (progress.isComplete || progress.examinedKeyCount === 0 || error) {
+  const hasFailed = error !== undefined && activity === "idle";
+  if (progress.isComplete || progress.examinedKeyCount === 0 || hasFailed) {
     return "hidden";
   }
   const isSearch = selectIsFiltered(state) || activity === "searchingAll" || keyCount === 0;

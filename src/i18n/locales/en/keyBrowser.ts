@@ -40,13 +40,15 @@ export const keyBrowser = {
   empty: {
     title: "No keys match",
     database: "DB {{index}} is empty.",
-    pattern: "No key in DB {{index}} matches {{pattern}}",
-    patternAndType: "No {{type}} key in DB {{index}} matches {{pattern}}",
+    pattern: "No key in DB {{index}} matches “{{pattern}}”.",
+    patternAndType: "No {{type}} key in DB {{index}} matches “{{pattern}}”.",
     searchFor: "Search {{pattern}}",
     showAll: "Show all keys",
     create: "Create a key",
     unfinishedTitle: "No matches yet",
     unfinishedMessage: "Part of DB {{index}} hasn’t been searched.",
+    deletingTitle: "Deleting keys",
+    deletingMessage: "Keep Keyloft open until this finishes.",
     offlineTitle: "Keys not loaded",
     offlineMessage: "They’ll appear when this session is connected again.",
     deniedTitle: "No permission to list keys",
@@ -70,9 +72,9 @@ export const keyBrowser = {
     selectedMessage:
       "This removes your selection from DB {{index}} of {{connection}}. It can’t be undone.",
     matchingMessage:
-      "This removes the keys that match {{pattern}} from DB {{index}} of {{connection}}. It can’t be undone.",
+      "This removes the keys that match “{{pattern}}” from DB {{index}} of {{connection}}. It can’t be undone.",
     matchingTypeMessage:
-      "This removes the {{type}} keys that match {{pattern}} from DB {{index}} of {{connection}}. It can’t be undone.",
+      "This removes the {{type}} keys that match “{{pattern}}” from DB {{index}} of {{connection}}. It can’t be undone.",
     partial: "More keys may match. Run this again afterwards to delete the rest.",
     moreKeys: "and {{count, number}} more",
     requiredText: "DELETE",

@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useBulkDelete } from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
+import { formatKeyName } from "components/screens/KeyBrowserScreen/keyNameText";
 import { Banner } from "components/ui/Banner";
 import { ConfirmationSheet } from "components/ui/ConfirmationSheet";
 import { Text } from "components/ui/Text";
@@ -9,8 +11,6 @@ import { getKeyTypeAppearance } from "components/ui/keyTypeAppearance";
 import { useConnection } from "hooks/useSession";
 import type { DeletePlan } from "stores/bulkDeleteStore";
 
-import { useBulkDelete } from "../hooks/useKeyBrowser";
-import { formatKeyName } from "../keyNameText";
 import { KeyName } from "./KeyName";
 
 const SAMPLE_SIZE = 5;

@@ -3,11 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Footer } from "components/layout/Footer";
+import {
+  useBulkDelete,
+  useKeyBrowserState,
+} from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { Button } from "components/ui/Button";
 import { Chip } from "components/ui/Chip";
 import { useIsConnected } from "hooks/useSession";
 
-import { useBulkDelete, useKeyBrowserState } from "../hooks/useKeyBrowser";
 import { ProgressLine, getScanPercent } from "./ProgressLine";
 
 const DeleteButton = (): ReactElement => {

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useBulkDelete } from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { useToast } from "hooks/useToast";
 
-import { useBulkDelete } from "../hooks/useKeyBrowser";
 import { DeleteConfirmation } from "./DeleteConfirmation";
 import { DeleteResultSheet } from "./DeleteResultSheet";
 

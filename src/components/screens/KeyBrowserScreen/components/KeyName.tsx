@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { formatKeyName } from "components/screens/KeyBrowserScreen/keyNameText";
 import { Span, Text } from "components/ui/Text";
 import type { ByteString } from "helpers/bytes";
 import { KEY_DELIMITER } from "services/keys/KeyGroup";
-
-import { formatKeyName } from "../keyNameText";
 
 const TAIL_CHARACTER_COUNT = 8;
 const MAX_UNSPLIT_CHARACTER_COUNT = 12;

@@ -1,11 +1,13 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import { clsx } from "clsx";
+import Check from "lucide-react-native/icons/check";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import moment from "moment";
 import { type ReactElement, memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useKeyBrowser } from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
+import { formatKeyName } from "components/screens/KeyBrowserScreen/keyNameText";
 import { Icon, IconTile } from "components/ui/Icon";
 import { Text } from "components/ui/Text";
 import { type KeyTypeAppearance, getKeyTypeAppearance } from "components/ui/keyTypeAppearance";
@@ -15,8 +17,6 @@ import { useConnection } from "hooks/useSession";
 import { i18n } from "i18n/i18n";
 import type { KeySummary } from "redis/commands/keyScan";
 
-import { useKeyBrowser } from "../hooks/useKeyBrowser";
-import { formatKeyName } from "../keyNameText";
 import { KeyName } from "./KeyName";
 import { RowFrame } from "./RowFrame";
 import { TtlBadge } from "./TtlBadge";
@@ -34,6 +34,17 @@ const describeExpiry = (expiresAt: number | null): string =>
   expiresAt === null
     ? i18n.t("keyBrowser.row.noExpiry")
     : i18n.t("keyBrowser.row.expiresAt", { time: moment(expiresAt).calendar() });
+
+const CheckMark = ({ isChecked }: { isChecked: boolean }): ReactElement => (
+  <View
+    className={clsx(
+      "size-[22px] items-center justify-center rounded-full border-[1.5px]",
+      isChecked ? "border-accent bg-accent" : "border-gray-solid bg-page",
+    )}
+  >
+    {isChecked && <Icon icon={Check} size={14} color="on-accent" />}
+  </View>
+);
 
 interface KeyRowProps {
   name: ByteString;
@@ -70,13 +81,7 @@ const KeyRowContent = ({ name, depth, summary }: KeyRowProps): ReactElement => {
       }
       {...(!isReadOnly && longPressProps)}
     >
-      {isSelecting && (
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          size={22}
-          color={isSelected ? "violet" : "secondary"}
-        />
-      )}
+      {isSelecting && <CheckMark isChecked={isSelected} />}
       {appearance ? (
         <IconTile icon={appearance.icon} tone={appearance.tone} />
       ) : (

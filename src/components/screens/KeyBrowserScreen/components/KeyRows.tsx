@@ -2,11 +2,14 @@ import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { RefreshControl } from "react-native";
 
+import {
+  useKeyBrowser,
+  useKeyBrowserState,
+} from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { useIsConnected } from "hooks/useSession";
 import { useColors } from "hooks/useTheme";
 import type { KeyListRow } from "services/keys/KeyList";
 
-import { useKeyBrowser, useKeyBrowserState } from "../hooks/useKeyBrowser";
 import { GroupRow } from "./GroupRow";
 import { KeyRow } from "./KeyRow";
 

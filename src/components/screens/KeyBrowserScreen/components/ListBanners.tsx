@@ -2,12 +2,14 @@ import Network from "lucide-react-native/icons/network";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import {
+  useKeyBrowser,
+  useKeyBrowserState,
+} from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { Banner, ErrorBanner } from "components/ui/Banner";
 import { hasErrorCode } from "helpers/AppError";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { useIsConnected, useSessionStatus } from "hooks/useSession";
-
-import { useKeyBrowser, useKeyBrowserState } from "../hooks/useKeyBrowser";
 
 const BANNER_CLASSES = "mx-page my-1";
 

@@ -4,13 +4,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
 
+import {
+  useKeyBrowser,
+  useKeyBrowserState,
+} from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { Chip } from "components/ui/Chip";
 import { IconButton } from "components/ui/IconButton";
 import { Text } from "components/ui/Text";
 import { useConnection } from "hooks/useSession";
 import { selectIsFiltered } from "stores/keyBrowserStore";
 
-import { useKeyBrowser, useKeyBrowserState } from "../hooks/useKeyBrowser";
 import { TypeFilter } from "./TypeFilter";
 
 /** Below this width, divided by the font scale, "Select" is an icon. */

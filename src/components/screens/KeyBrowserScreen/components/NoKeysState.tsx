@@ -1,11 +1,17 @@
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
+import Trash from "lucide-react-native/icons/trash";
 import Unplug from "lucide-react-native/icons/unplug";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import {
+  useBulkDelete,
+  useKeyBrowser,
+  useKeyBrowserState,
+} from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { Button } from "components/ui/Button";
 import { EmptyState, ErrorState } from "components/ui/EmptyState";
 import { SkeletonRows } from "components/ui/SkeletonRows";
@@ -14,8 +20,6 @@ import { hasErrorCode } from "helpers/AppError";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { useConnection, useIsConnected, useSessionStatus } from "hooks/useSession";
 import { DEFAULT_PATTERN, selectIsFiltered, selectWiderPattern } from "stores/keyBrowserStore";
-
-import { useKeyBrowser, useKeyBrowserState } from "../hooks/useKeyBrowser";
 
 const NoMatchState = (): ReactElement => {
   const { t } = useTranslation();
@@ -110,8 +114,19 @@ export const NoKeysState = (): ReactElement => {
   const index = useSessionStatus((status) => status.currentDb);
   const { activity, error } = useKeyBrowserState("activity", "error");
   const isComplete = useKeyBrowser((state) => state.progress.isComplete);
+  const { operation } = useBulkDelete();
   const hasStarted = useKeyBrowser((state) => state.progress.examinedKeyCount > 0);
 
+  if (operation?.phase === "deleting") {
+    return (
+      <EmptyState
+        icon={Trash}
+        tone="red"
+        title={t("keyBrowser.empty.deletingTitle")}
+        message={t("keyBrowser.empty.deletingMessage")}
+      />
+    );
+  }
   if (isComplete) {
     return <NoMatchState />;
   }

@@ -5,13 +5,15 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import {
+  useKeyBrowser,
+  useKeyBrowserState,
+} from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { IconButton } from "components/ui/IconButton";
 import { SearchField } from "components/ui/SearchField";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { useConnection, useIsConnected } from "hooks/useSession";
 import { DEFAULT_PATTERN } from "stores/keyBrowserStore";
-
-import { useKeyBrowserState } from "../hooks/useKeyBrowser";
 
 const SEARCH_DEBOUNCE_MS = 500;
 
@@ -21,6 +23,7 @@ export const PatternBar = (): ReactElement => {
   const { isReadOnly } = useConnection();
   const isConnected = useIsConnected();
   const { pattern, setPattern, refresh } = useKeyBrowserState("pattern", "setPattern", "refresh");
+  const isRefreshing = useKeyBrowser((state) => state.activity === "refreshing");
   /** The typed text, until it has been searched. An empty field stays empty while it is edited. */
   const [draft, setDraft] = useState<string>();
   const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -47,7 +50,7 @@ export const PatternBar = (): ReactElement => {
         label={t("keyBrowser.pattern")}
         placeholder={DEFAULT_PATTERN}
         value={text}
-        selectTextOnFocus={text === DEFAULT_PATTERN}
+        selectTextOnFocus
         onChangeText={handleChangeText}
         onSubmitEditing={() => search(text)}
         trailing={
@@ -62,7 +65,7 @@ export const PatternBar = (): ReactElement => {
             <IconButton
               icon={RefreshCw}
               label={t("keyBrowser.refresh")}
-              isDisabled={!isConnected}
+              isDisabled={!isConnected || isRefreshing}
               onPress={() => void refresh()}
             />
           </View>

@@ -2,6 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Footer } from "components/layout/Footer";
+import {
+  useKeyBrowser,
+  useKeyBrowserState,
+} from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { Banner } from "components/ui/Banner";
 import { Button } from "components/ui/Button";
 import { ButtonRow } from "components/ui/ButtonRow";
@@ -9,7 +13,6 @@ import { Chip } from "components/ui/Chip";
 import { useIsConnected } from "hooks/useSession";
 import { MAX_KEY_NAME_COUNT } from "services/keys/keyLimits";
 
-import { useKeyBrowser, useKeyBrowserState } from "../hooks/useKeyBrowser";
 import { ProgressLine, getScanPercent } from "./ProgressLine";
 
 /** The progress of an unfinished scan, with the actions that continue or stop it. */

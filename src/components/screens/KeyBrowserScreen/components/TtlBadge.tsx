@@ -1,12 +1,11 @@
 import Timer from "lucide-react-native/icons/timer";
 import { type ReactElement, useEffect } from "react";
 
+import { useKeyBrowser } from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { Badge } from "components/ui/Badge";
 import type { ByteString } from "helpers/bytes";
 import { formatDuration } from "helpers/format";
 import { useClock } from "hooks/useClock";
-
-import { useKeyBrowser } from "../hooks/useKeyBrowser";
 
 const EXPIRING_SOON_MS = 60_000;
 

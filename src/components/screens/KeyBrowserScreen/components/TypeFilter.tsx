@@ -3,6 +3,7 @@ import Layers from "lucide-react-native/icons/layers";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useKeyBrowserState } from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { Chip } from "components/ui/Chip";
 import { IconTile } from "components/ui/Icon";
 import { ListGroup } from "components/ui/ListGroup";
@@ -10,8 +11,6 @@ import { OptionRow } from "components/ui/ListRow";
 import { Sheet } from "components/ui/Sheet";
 import { type KeyTypeAppearance, getKeyTypeAppearance } from "components/ui/keyTypeAppearance";
 import { KEY_TYPES, type KeyType } from "redis/commands/keyTypes";
-
-import { useKeyBrowserState } from "../hooks/useKeyBrowser";
 
 export const TypeFilter = (): ReactElement => {
   const { t } = useTranslation();
