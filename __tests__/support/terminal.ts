@@ -1,4 +1,4 @@
-import { type HeadlessApp, startHeadlessApp } from "dev/headlessApp";
+import { setUpHeadlessApp } from "__tests__/support/headlessApp";
 import { formatReplyText } from "redis/cli/formatReply";
 import { tokenizeLine } from "redis/cli/tokenize";
 import type { ConnectionSettings } from "services/connections/connection";
@@ -33,21 +33,12 @@ export type TerminalDriver = ReturnType<typeof createTerminalDriver>;
 
 /** Starts a fresh app for each test of the enclosing `describe` block. */
 export const setUpTerminalApp = () => {
-  const context = {
-    app: undefined as unknown as HeadlessApp,
-    openTerminal: async (...parameters: [Partial<ConnectionSettings>, { password?: string }?]) =>
-      createTerminalDriver(await context.app.openSession(...parameters)),
+  const app = setUpHeadlessApp();
+  return {
+    app,
+    openTerminal: async (settings: Partial<ConnectionSettings>) =>
+      createTerminalDriver(await app.openSession(settings)),
     disableConfirmation: () =>
-      context.app.stores.settings
-        .getState()
-        .update((value) => ({ ...value, confirmDangerous: false })),
+      app.stores.settings.getState().update((value) => ({ ...value, confirmDangerous: false })),
   };
-  beforeEach(() => {
-    context.app = startHeadlessApp();
-  });
-  afterEach(() => {
-    context.app.stop();
-    jest.useRealTimers();
-  });
-  return context;
 };

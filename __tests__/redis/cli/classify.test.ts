@@ -85,6 +85,11 @@ describe("classifyCommand", () => {
     expect(classifyLine("BLPOP q 0", { isInTransaction: true }).isBlocking).toBe(false);
   });
 
+  it("finds a secret only where the command takes one", () => {
+    expect(classifyLine("HELLO 2 AUTH u p").hasSecret).toBe(true);
+    expect(classifyLine("SET auth p").hasSecret).toBe(false);
+  });
+
   it("treats an unknown command as a write", () => {
     expect(classifyLine("JSON.SET k $ 1").isWrite).toBe(true);
   });

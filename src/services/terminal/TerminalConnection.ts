@@ -17,7 +17,7 @@ import {
 /** A busy server rejects SELECT but accepts these, so no SELECT may precede them. */
 const BUSY_RECOVERY_COMMANDS = ["script kill", "function kill", "shutdown nosave"];
 /** Sent to the server, these would leave the connection without the saved login and DB. */
-const RESET_COMMANDS = ["quit", "exit", "reset"];
+const RESET_COMMANDS = ["quit", "reset"];
 /** The form in which the server accepts a DB index. */
 const DATABASE_INDEX = /^(0|[1-9]\d{0,9})$/;
 

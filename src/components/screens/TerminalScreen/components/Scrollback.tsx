@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { useFollowOutput } from "components/screens/TerminalScreen/hooks/useFollowOutput";
 import { useTerminal } from "components/screens/TerminalScreen/hooks/useTerminal";
@@ -13,6 +13,9 @@ import type { ScrollbackEntry } from "services/terminal/scrollback";
 import { EntryActionsSheet } from "./EntryActionsSheet";
 import { EntryRow } from "./EntryRow";
 
+/** An expanded reply with more segments than this overflows any phone's screen. */
+const SCREEN_SEGMENT_COUNT = 40;
+
 const getRowKey = ({ entry, startIndex }: ScrollbackRow): string => `${entry.id}:${startIndex}`;
 
 export const Scrollback = (): ReactElement => {
@@ -21,16 +24,19 @@ export const Scrollback = (): ReactElement => {
   const setExpanded = useTerminal((state) => state.setExpanded);
   const rows = useMemo(() => entries.flatMap(getEntryRows), [entries]);
   const [selectedEntry, setSelectedEntry] = useState<ScrollbackEntry>();
-  const { listRef, isAtEnd, scrollToEnd, handleScroll, handleLayout } =
+  const { listRef, isAtEnd, scrollToEnd, leaveEnd, handleScroll, handleLayout } =
     useFollowOutput<ScrollbackRow>(entries.at(-1));
 
   const collapsedEntryId = useRef<number>(undefined);
   const toggleEntry = useCallback(
-    ({ id, isExpanded }: ScrollbackEntry) => {
+    ({ id, isExpanded, output }: ScrollbackEntry) => {
       collapsedEntryId.current = isExpanded ? id : undefined;
       setExpanded(id, !isExpanded);
+      if (!isExpanded && (output?.segmentCount ?? 0) > SCREEN_SEGMENT_COUNT) {
+        leaveEnd();
+      }
     },
-    [setExpanded],
+    [leaveEnd, setExpanded],
   );
 
   // Collapsing removes the rows on screen, so the list returns to the start of their entry.
@@ -43,7 +49,7 @@ export const Scrollback = (): ReactElement => {
   }, [listRef, rows]);
 
   return (
-    <View className="mt-1 flex-1 border-t border-divider" onLayout={handleLayout}>
+    <View className="-mb-px mt-1 flex-1 border-t border-divider" onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -53,6 +59,8 @@ export const Scrollback = (): ReactElement => {
           <EntryRow {...item} onSelect={setSelectedEntry} onToggle={toggleEntry} />
         )}
         keyboardShouldPersistTaps="handled"
+        // The tab bar is hidden while the keyboard is open, and Return does not close it.
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         onLoad={scrollToEnd}
         onScroll={handleScroll}
       />

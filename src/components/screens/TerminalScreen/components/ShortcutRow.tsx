@@ -3,7 +3,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Braces from "lucide-react-native/icons/braces";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, useWindowDimensions } from "react-native";
 
 import { useTerminal } from "components/screens/TerminalScreen/hooks/useTerminal";
 import { Chip } from "components/ui/Chip";
@@ -14,14 +14,20 @@ import { type Suggestions, applyCompletion } from "redis/cli/suggest";
 /** Characters that commands need and phone keyboards put on a second or third page. */
 const SYMBOLS = Array.from(`:*"-_'{}[]+$>(@~.\\`);
 
-const MAX_LABEL_LENGTH = 24;
+/** In points: the row's three buttons and paddings, and one character of the data font. */
+const RESERVED_WIDTH = 206;
+const CHARACTER_WIDTH = 8.1;
+const MIN_LABEL_LENGTH = 10;
 
 /** Keys that share a prefix differ at the end, so a long one is shortened in the middle. */
-const shortenLabel = (text: string): string => {
+const shortenLabel = (text: string, maxLength: number): string => {
   const characters = Array.from(text);
-  return characters.length > MAX_LABEL_LENGTH
-    ? `${characters.slice(0, MAX_LABEL_LENGTH / 3).join("")}…${characters.slice(1 - (MAX_LABEL_LENGTH * 2) / 3).join("")}`
-    : text;
+  if (characters.length <= maxLength) {
+    return text;
+  }
+  const headLength = Math.floor(maxLength / 3);
+  const tailLength = maxLength - headLength - 1;
+  return [...characters.slice(0, headLength), "…", ...characters.slice(-tailLength)].join("");
 };
 
 interface ShortcutRowProps {
@@ -36,6 +42,9 @@ export const ShortcutRow = ({ draft, suggestions, onInsert }: ShortcutRowProps):
   const recallCommand = useTerminal((state) => state.recallCommand);
   // The request for symbols ends with the next edit.
   const [textAtSymbolRequest, setTextAtSymbolRequest] = useState<string>();
+  const { width, fontScale } = useWindowDimensions();
+  const fittingLength = Math.floor((width - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale));
+  const maxLabelLength = Math.max(MIN_LABEL_LENGTH, fittingLength);
   const hasCompletions = suggestions.completions.length > 0;
   const showsSymbols = !hasCompletions || textAtSymbolRequest === draft.text;
 
@@ -68,7 +77,7 @@ export const ShortcutRow = ({ draft, suggestions, onInsert }: ShortcutRowProps):
             key={text}
             textVariant="data"
             tone={showsSymbols ? undefined : "violet"}
-            label={shortenLabel(text)}
+            label={shortenLabel(text, maxLabelLength)}
             accessibleName={t("terminal.input.insert", { text })}
             onPress={() =>
               onInsert(

@@ -11,6 +11,8 @@ interface FollowOutput<Item> {
   listRef: RefObject<FlashListRef<Item> | null>;
   isAtEnd: boolean;
   scrollToEnd: () => void;
+  /** For content that grows below the viewport, which fires no scroll event. */
+  leaveEnd: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleLayout: () => void;
 }
@@ -25,6 +27,8 @@ export const useFollowOutput = <Item>(
     listRef.current?.scrollToEnd({ animated: false });
   }, []);
 
+  const leaveEnd = useCallback(() => setIsAtEnd(false), []);
+
   // Expanding an entry changes none of these, so the list stays where the user is reading.
   useEffect(scrollToEnd, [scrollToEnd, newestEntry?.id, newestEntry?.output, newestEntry?.error]);
 
@@ -32,6 +36,7 @@ export const useFollowOutput = <Item>(
     listRef,
     isAtEnd,
     scrollToEnd,
+    leaveEnd,
     handleScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
       setIsAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < END_THRESHOLD),
     handleLayout: () => {
