@@ -1,6 +1,10 @@
-import type { AppDriver } from "__tests__/support/AppDriver";
 import { expect } from "__tests__/support/e2e";
-import { buildTrustedHostsRecord, buildTunnelConnection, test } from "__tests__/support/sshE2e";
+import {
+  buildTrustedHostsRecord,
+  buildTunnelConnection,
+  openTrustedHosts,
+  test,
+} from "__tests__/support/sshE2e";
 import {
   type LoginScript,
   requireKeyThen,
@@ -19,12 +23,6 @@ const askForCode: LoginScript = (context) =>
     : context.reject();
 
 const loginScript = requireKeyThen("keyboard-interactive", askForCode);
-
-const openTrustedHosts = async (app: AppDriver) => {
-  await app.getButton("Settings").click();
-  await app.getButton(/^Trusted/).click();
-  await expect(app.getHeading("Trusted hosts")).toBeVisible();
-};
 
 test("first login", async ({ app, server, stopAfterTest, capture }) => {
   const bastion = stopAfterTest(await startScriptedSshServer(loginScript));
@@ -55,7 +53,7 @@ test("changed host key", async ({ app, server, stopAfterTest, capture }) => {
     }),
   );
   await app.getCard("Checkout cache").click();
-  await expect(app.getButton("Replace key")).toBeAttached();
+  await expect(app.getButton("Replace")).toBeAttached();
   await capture("ssh-changed-host-key");
 
   await app.pressInSheet("Don’t connect");

@@ -1,6 +1,7 @@
 import { webcrypto } from "node:crypto";
 
-import { test as appTest } from "__tests__/support/e2e";
+import type { AppDriver } from "__tests__/support/AppDriver";
+import { test as appTest, expect } from "__tests__/support/e2e";
 import type { SshServer } from "dev/servers/opensshServer";
 import type { SshKeyPair } from "dev/servers/sshKeys";
 import type { ConnectionSettings } from "services/connections/connection";
@@ -61,3 +62,9 @@ export const buildTrustedHostsRecord = (
 /** Returns a pattern for `fingerprint` as the app shows it, broken across lines. */
 export const toFingerprintPattern = (fingerprint: string) =>
   new RegExp(Array.from(fingerprint, (character) => `[${character}]`).join("\\s*"));
+
+export const openTrustedHosts = async (app: AppDriver) => {
+  await app.getButton("Settings").click();
+  await app.getButton(/^Trusted/).click();
+  await expect(app.getHeading("Trusted SSH hosts")).toBeVisible();
+};

@@ -144,6 +144,16 @@ describe("while the user decides", () => {
     expect(getStatus(await opening).state).toBe("connected");
   });
 
+  it("warns before replacing a key that another session has just trusted", async () => {
+    const server = await startServer();
+    void openSession(server);
+    const prompt = await waitForPrompt("hostKey");
+    const { fingerprint } = generateSshKey();
+    await trustServer({ ...server, fingerprint });
+    prompt.accept();
+    expect((await waitForPrompt("hostKey")).question.trustedHost).toMatchObject({ fingerprint });
+  });
+
   it("withdraws the question and frees the socket when the session closes", async () => {
     const server = await startServer();
     const proxy = stopAfterTest(await startFaultProxy(server));

@@ -159,6 +159,15 @@ describe("OpenSSH with a restricted configuration", () => {
     });
   });
 
+  it("closes a channel that the server confirms after its open was aborted", async () => {
+    const server = await startOpenssh(["LogLevel DEBUG1"]);
+    const controller = new AbortController();
+    const opening = (await logIn(server, key)).openChannel(redis.server, controller.signal);
+    controller.abort();
+    await expect(opening).rejects.toMatchObject({ code: "aborted" });
+    await waitUntil(() => server.getOutput().includes("free: direct-tcpip"));
+  });
+
   it("uses strict key exchange", async () => {
     const server = await startOpenssh(["LogLevel DEBUG3"]);
     await logIn(server, key);

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "components/ui/Button";
+import { ButtonRow } from "components/ui/ButtonRow";
 import { Sheet } from "components/ui/Sheet";
 import { formatAddress } from "helpers/format";
 import type { TrustedHost } from "services/transport/trustedHosts";
@@ -44,14 +45,14 @@ export const ChangedHostKeySheet = ({
           hostKey={presentedKey}
         />
       </View>
-      <View className="gap-2">
+      <ButtonRow>
         <Button
           variant="dangerSecondary"
           label={t("ssh.changedHostKey.accept")}
           onPress={prompt.accept}
         />
         <Button label={t("ssh.changedHostKey.decline")} onPress={prompt.decline} />
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 };

@@ -46,7 +46,7 @@ export interface SshContext {
 
 /** One attempt to open the tunnel of a `TransportRequest`. */
 class TunnelAttempt {
-  private hasTrustedNewKey = false;
+  private hasAskedAboutKey = false;
 
   constructor(
     private readonly context: SshContext,
@@ -60,7 +60,7 @@ class TunnelAttempt {
     try {
       return await this.connect();
     } catch (error) {
-      if (this.hasTrustedNewKey && hasErrorCode(error, "connectionLost", "disconnected")) {
+      if (this.hasAskedAboutKey && hasErrorCode(error, "connectionLost", "disconnected")) {
         return this.connect();
       }
       throw error;
@@ -98,6 +98,13 @@ class TunnelAttempt {
       const code = trustedHost ? "hostKeyChanged" : "hostKeyRejected";
       throw new SshError(code, `user declined the host key ${presentedKey.fingerprint}`);
     }
+    this.hasAskedAboutKey = true;
+
+    // Another session can trust a key meanwhile, and replacing that one needs its own warning.
+    const currentHost = await trustedHosts.findTrustedHost(this.address);
+    if (currentHost?.fingerprint !== trustedHost?.fingerprint) {
+      return this.verifyHostKey(hostKey, currentHost);
+    }
     const trustedAt = new Date().toISOString();
     await trustedHosts.trustHost({
       ...this.address,
@@ -105,7 +112,6 @@ class TunnelAttempt {
       keyFormat: hostKey.format,
       trustedAt,
     });
-    this.hasTrustedNewKey = true;
   }
 
   private async answerChallenge(challenge: Challenge): Promise<string[]> {

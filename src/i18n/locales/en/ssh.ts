@@ -14,10 +14,10 @@ export const ssh = {
     title: "SSH host key has changed",
     message:
       "Someone may be impersonating {{address}}. Replace the key only if its administrator confirms the new fingerprint.",
-    trustedKey: "Trusted since {{date}}",
+    trustedKey: "Trusted {{date}}",
     presentedKey: "New key",
     decline: "Don’t connect",
-    accept: "Replace key",
+    accept: "Replace",
   },
   challenge: {
     title: "SSH verification",
@@ -26,7 +26,7 @@ export const ssh = {
     submit: "Continue",
   },
   trustedHosts: {
-    title: "Trusted hosts",
+    title: "Trusted SSH hosts",
     introduction: "Keyloft warns you if one of these SSH servers shows a different key.",
     remove: "Remove {{address}}",
     removed: "Host removed",
