@@ -28,6 +28,8 @@ export const ssh = {
   trustedHosts: {
     title: "Trusted SSH hosts",
     introduction: "Keyloft warns you if one of these SSH servers shows a different key.",
+    port: "Port {{port}}",
+    key: "Trusted {{date}} · {{keyType}}",
     remove: "Remove {{address}}",
     removed: "Host removed",
     empty: {

@@ -38,22 +38,27 @@ export const TrustedHostCard = ({ trustedHost }: { trustedHost: TrustedHost }): 
 
   return (
     <View className="mx-page mb-3 rounded-card bg-card">
-      <View className="flex-row items-center gap-3 py-3 pl-4 pr-1">
+      <View className="mx-4 flex-row items-center gap-3 border-b border-divider py-3">
         <IconTile icon={ShieldCheck} tone="green" />
         <View className="flex-1">
-          <Text variant="bodyStrong">{address}</Text>
+          <Text variant="bodyStrong">{host}</Text>
           <Text variant="caption" color="secondary">
-            {`${keyType} · ${moment(trustedAt).format("ll")}`}
+            {t("ssh.trustedHosts.port", { port })}
           </Text>
+        </View>
+      </View>
+      <View className="flex-row items-center py-3 pl-4 pr-1">
+        <View className="flex-1 gap-1">
+          <Text variant="captionStrong" color="secondary">
+            {t("ssh.trustedHosts.key", { keyType, date: moment(trustedAt).format("ll") })}
+          </Text>
+          <Fingerprint value={fingerprint} />
         </View>
         <IconButton
           icon={Trash}
           label={t("ssh.trustedHosts.remove", { address })}
           onPress={removal.run}
         />
-      </View>
-      <View className="mx-4 border-t border-divider py-3">
-        <Fingerprint value={fingerprint} />
       </View>
     </View>
   );
