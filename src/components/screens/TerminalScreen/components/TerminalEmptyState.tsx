@@ -27,6 +27,7 @@ export const TerminalEmptyState = ({ size }: { size: "full" | "compact" }): Reac
   return size === "compact" ? (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerClassName="grow justify-center gap-1 px-page py-2"
     >
       <Text variant="bodyStrong" role="heading" className="text-center">
