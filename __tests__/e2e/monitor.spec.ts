@@ -42,8 +42,11 @@ test("acceptance 11: ten seconds of Monitor plot five more samples and fill the 
   await expect(app.getText(/^Up \d/)).toBeVisible();
 });
 
-test("the hit ratio is a dash before the first read", async ({ app, server }) => {
+test("the hit ratio is a dash before the first read", async ({ app, server, redis }) => {
   await openMonitor(app, server);
+  // The Keys tab has already looked up a key.
+  await redis.send(["CONFIG", "RESETSTAT"]);
+  await takeSample(app);
   await expect(getCard(app, /^Hit ratio: —$/)).toBeVisible();
 });
 

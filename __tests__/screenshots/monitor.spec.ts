@@ -22,8 +22,9 @@ test("first samples and errors", async ({ app, page, faultProxy, redis, capture 
   await app.openTab("Monitor");
   await capture("monitor-0-samples");
   await expect.poll(() => getSampleCount(app), { intervals: [50] }).toBeGreaterThan(0);
-  faultProxy.setRoundTripTime(0);
   await capture("monitor-1-sample");
+  faultProxy.setRoundTripTime(0);
+  await expect.poll(() => getSampleCount(app)).toBeGreaterThan(2);
 
   await pauseClock(app);
   for (let step = 0; step < 25; step += 1) {

@@ -12,7 +12,7 @@ export const pubSub = {
       subscribe: "Can’t subscribe to {{name}}",
       unsubscribe: "Can’t unsubscribe from {{name}}",
     },
-    dismiss: "Dismiss",
+    dismiss: "OK",
     dropped: { title: "Subscriptions stopped", message: "{{cause}}. New messages are missed." },
   },
   feed: {
@@ -20,7 +20,7 @@ export const pubSub = {
     count_other: "{{count, number}} messages",
     cappedCount: "Last {{shownCount, number}} of {{count, number}}",
     paused: "Paused",
-    pendingCount: "Paused · {{count, number}} new",
+    pendingCount: "{{count, number}} new",
     pause: "Pause",
     resume: "Resume",
     clear: "Clear",

@@ -1,5 +1,3 @@
-import Bookmark from "lucide-react-native/icons/bookmark";
-import Copy from "lucide-react-native/icons/copy";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +6,6 @@ import { ValueViewer } from "components/ValueViewer/ValueViewer";
 import { formatChannel, toPublishDraft } from "components/screens/PubSubScreen/messageText";
 import { Badge } from "components/ui/Badge";
 import { Button } from "components/ui/Button";
-import { ButtonRow } from "components/ui/ButtonRow";
 import { Sheet } from "components/ui/Sheet";
 import { Text } from "components/ui/Text";
 import { toDisplayText } from "helpers/displayText";
@@ -71,22 +68,22 @@ export const MessageSheet = (props: MessageSheetProps): ReactElement => {
       }}
     >
       <ValueViewer value={payload} header={<MessageSummary message={message} />} />
-      <ButtonRow>
+      <View className="flex-row gap-2">
         <Button
           variant="secondary"
-          icon={Copy}
+          className="grow"
           label={t("common.copy")}
           isDisabled={typeof payload !== "string"}
           onPress={() => typeof payload === "string" && copyText(toClipboardText(payload))}
         />
         <Button
           variant="secondary"
-          icon={Bookmark}
+          className="shrink grow"
           label={t("pubSub.message.saveAsTemplate")}
           isDisabled={!draft}
           onPress={() => setCloseReason("saveAsTemplate")}
         />
-      </ButtonRow>
+      </View>
     </Sheet>
   );
 };

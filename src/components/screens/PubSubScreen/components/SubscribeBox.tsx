@@ -1,14 +1,19 @@
 import { clsx } from "clsx";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, View, useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "components/ui/Button";
+import { IconButton } from "components/ui/IconButton";
 import { Text } from "components/ui/Text";
 import { TextField, type TextFieldProps } from "components/ui/TextField";
 import { useAsyncAction } from "hooks/useAsyncAction";
 import { useIsConnected, useSessionStores } from "hooks/useSession";
+
+/** Below this width in points, a labelled button would leave the field too narrow to read. */
+const MIN_WIDTH_FOR_BUTTON_LABEL = 370;
 
 interface PatternToggleProps {
   isOn: boolean;
@@ -48,7 +53,13 @@ export const SubscribeBox = (
   const { name, isPattern } = useStore(pubSub, (state) => state.subscribeDraft);
   const isConnected = useIsConnected();
   const subscription = useAsyncAction(subscribe);
+  const { width, fontScale } = useWindowDimensions();
   const kind = isPattern ? "pattern" : "channel";
+  const buttonProps = {
+    label: t("pubSub.subscribe.submit"),
+    isDisabled: !isConnected || name === "" || subscription.isRunning,
+    onPress: subscription.run,
+  };
 
   return (
     <View className="flex-row items-center gap-2 px-page">
@@ -69,13 +80,11 @@ export const SubscribeBox = (
           />
         }
       />
-      <Button
-        variant="secondary"
-        label={t("pubSub.subscribe.submit")}
-        isLoading={subscription.isRunning}
-        isDisabled={!isConnected || name === ""}
-        onPress={subscription.run}
-      />
+      {width / fontScale < MIN_WIDTH_FOR_BUTTON_LABEL ? (
+        <IconButton {...buttonProps} variant="accent" icon={Plus} />
+      ) : (
+        <Button {...buttonProps} variant="secondary" isLoading={subscription.isRunning} />
+      )}
     </View>
   );
 };
