@@ -38,7 +38,7 @@ test("acceptance 2: port 70000 shows an inline error, and nothing is saved", asy
   await openNewConnection(app);
   await fillFields(app, { Name: "Local", Host: "127.0.0.1", Port: 70000 });
   await app.getButton("Save").click();
-  await expect(app.getText("Use 1–65535.")).toBeVisible();
+  await expect(app.getText("Use 1 to 65535.")).toBeVisible();
   expect(await app.readStore("storage")).toEqual({});
 });
 
@@ -107,6 +107,15 @@ test("leaving with unsaved changes asks first", async ({ app }) => {
   await app.getButton("Back").click();
   await app.pressInSheet("Discard");
   await expect(app.getHeading("Connections")).toBeVisible();
+});
+
+test("a pasted private key does not stay on screen", async ({ app }) => {
+  await openNewConnection(app);
+  await getSwitch(app, "SSH tunnel").click();
+  await app.writeClipboard(generateSshKey().privateKey);
+  await app.getButton("Paste Private key").click();
+  await expect(app.getField("Private key")).toHaveAttribute("placeholder", "Key added");
+  await expect(app.getField("Private key")).toHaveValue("");
 });
 
 test("a saved SSH key is shown by type and fingerprint, never as text", async ({ app }) => {

@@ -9,9 +9,9 @@ import {
 } from "services/connections/connection";
 import { isValidHost } from "services/editor/parseAddress";
 import { parseConnectionUrl } from "services/editor/parseConnectionUrl";
+import { DEFAULT_SSH_PORT } from "services/transport/sshTunnel";
 
 const MAX_PORT = 65_535;
-const DEFAULT_SSH_PORT = 22;
 
 /** In the order of the screen. A saved secret is never loaded: only its `keeps` flag is. */
 const fieldsSchema = z.object({

@@ -79,6 +79,7 @@ export const SettingsScreen = (): ReactElement => {
               onPress={() => navigation.navigate("TrustedHosts")}
             />
           </ListGroup>
+          <DeleteAllDataSection />
           <ListGroup title={t("settings.groups.about")}>
             <ListRow title={t("settings.version")} value={APP_VERSION} />
             <ListRow
@@ -87,7 +88,6 @@ export const SettingsScreen = (): ReactElement => {
             />
             <ListRow title={t("settings.fonts.title")} subtitle={t("settings.fonts.credits")} />
           </ListGroup>
-          <DeleteAllDataSection />
         </View>
       </ScrollView>
     </SafeArea>

@@ -24,7 +24,7 @@ export const settings = {
   },
   confirmDangerous: {
     title: "Confirm dangerous commands",
-    subtitle: "Such as FLUSHDB and KEYS",
+    subtitle: "Such as FLUSHDB",
   },
   trustedHosts: "Trusted SSH hosts",
   version: "Version",
@@ -41,7 +41,7 @@ export const settings = {
     action: "Delete all app data",
     title: "Delete all app data?",
     message:
-      "Open sessions close. Every connection, password, key, trusted host, template, setting and past command is removed from this phone for good. Nothing changes on your servers.",
+      "Every connection, password, key, trusted host, template, setting and past command is erased from this phone. Your servers aren’t changed.",
     confirm: "Delete all",
     failed: "Not everything was deleted",
     failedMessage: "{{cause}}. Try again, and restart Keyloft if it keeps happening.",

@@ -18,6 +18,7 @@ const DecryptionProgress = ({ progress }: { progress: number }): ReactElement =>
   const percent = Math.round(progress * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t("editor.decrypting")}
       aria-valuemin={0}
@@ -42,6 +43,7 @@ export const EditorFooter = ({ store, startTest, startSave }: EditorActions): Re
   // Above an open keyboard, a result would leave no room for the fields.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isTesting = runningAction === "test";
+  const isSaving = runningAction === "save";
 
   return (
     <>
@@ -52,10 +54,10 @@ export const EditorFooter = ({ store, startTest, startSave }: EditorActions): Re
         <Button
           variant="secondary"
           label={t(isTesting ? "editor.test.stop" : "editor.test.start")}
-          isDisabled={runningAction === "save"}
+          isDisabled={isSaving}
           onPress={isTesting ? cancelAction : startTest}
         />
-        <Button label={t("common.save")} isLoading={runningAction === "save"} onPress={startSave} />
+        <Button label={t("common.save")} isDisabled={isSaving} onPress={startSave} />
       </ButtonRow>
     </>
   );

@@ -1,4 +1,5 @@
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import FileText from "lucide-react-native/icons/file-text";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -6,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useConnectionForm } from "components/screens/ConnectionEditorScreen/hooks/useConnectionForm";
+import { Icon } from "components/ui/Icon";
 import { IconButton } from "components/ui/IconButton";
 import { useAppStores } from "hooks/useAppStores";
 import { useAsyncAction } from "hooks/useAsyncAction";
@@ -13,21 +15,36 @@ import { useToast } from "hooks/useToast";
 
 import { FormTextField } from "./FormFields";
 
+const CERTIFICATE = { kind: "certificate", endLine: /-----END CERTIFICATE-----/g } as const;
+const PRIVATE_KEY = { kind: "privateKey", endLine: /-----END [A-Z ]*PRIVATE KEY-----/g } as const;
+
+const FIELD_CONTENTS = {
+  tlsCaBundle: CERTIFICATE,
+  tlsClientCertificate: CERTIFICATE,
+  tlsClientKey: PRIVATE_KEY,
+  sshPrivateKey: PRIVATE_KEY,
+};
+
 interface PemFieldProps {
-  name: "tlsCaBundle" | "tlsClientCertificate" | "tlsClientKey" | "sshPrivateKey";
-  placeholder: string;
+  name: keyof typeof FIELD_CONTENTS;
   hint?: string;
 }
 
-/** A certificate or key as text, with a button that pastes it or clears it. */
-export const PemField = ({ name, ...props }: PemFieldProps): ReactElement => {
+/**
+ * Takes a certificate or a key. Complete PEM text is replaced by a summary, so that a key does not
+ * stay on screen. Any other text stays visible, so that the user can see what is wrong with it.
+ */
+export const PemField = ({ name, hint }: PemFieldProps): ReactElement => {
   const { t } = useTranslation();
   const { clipboard } = useAppStores().adapters;
   const { control, setValue, clearErrors } = useConnectionForm();
-  const isEmpty = useWatch({ control, name }) === "";
+  const text = useWatch({ control, name });
+  const { kind, endLine } = FIELD_CONTENTS[name];
+  const blockCount = text.match(endLine)?.length ?? 0;
+  const isEmpty = text === "";
 
-  const replaceText = (text: string): void => {
-    setValue(name, text, { shouldDirty: true });
+  const replaceText = (newText: string): void => {
+    setValue(name, newText, { shouldDirty: true });
     clearErrors(name);
   };
   const pasting = useAsyncAction(
@@ -39,6 +56,8 @@ export const PemField = ({ name, ...props }: PemFieldProps): ReactElement => {
     <FormTextField
       name={name}
       multiline
+      hint={hint}
+      placeholder={t(`editor.placeholders.${kind}`)}
       trailing={
         <View className="self-start">
           <IconButton
@@ -50,7 +69,15 @@ export const PemField = ({ name, ...props }: PemFieldProps): ReactElement => {
           />
         </View>
       }
-      {...props}
+      {...(blockCount > 0 && {
+        value: "",
+        placeholder: t(`editor.pasted.${kind}`, { count: blockCount }),
+        leading: (
+          <View className="self-start pt-3.5">
+            <Icon icon={FileText} size={16} color="violet" />
+          </View>
+        ),
+      })}
     />
   );
 };

@@ -72,7 +72,7 @@ export const PrivateKeyFields = ({ kind, savedKey }: PrivateKeyFieldsProps): Rea
   }
   return (
     <>
-      <PemField name={keyField} placeholder={t("editor.placeholders.privateKey")} />
+      <PemField name={keyField} />
       <FormTextField
         name={passphraseField}
         component={PasswordField}

@@ -30,16 +30,8 @@ const TlsOptionFields = (): ReactElement => {
         inputMode="url"
         placeholder={t("editor.placeholders.serverName")}
       />
-      <PemField
-        name="tlsCaBundle"
-        placeholder={t("editor.placeholders.certificate")}
-        hint={t("editor.hints.tlsCaBundle")}
-      />
-      <PemField
-        name="tlsClientCertificate"
-        placeholder={t("editor.placeholders.certificate")}
-        hint={t("editor.hints.tlsClientCertificate")}
-      />
+      <PemField name="tlsCaBundle" hint={t("editor.hints.tlsCaBundle")} />
+      <PemField name="tlsClientCertificate" hint={t("editor.hints.tlsClientCertificate")} />
       {(certificate !== "" || key !== "") && <PrivateKeyFields kind="tls" />}
     </>
   );
