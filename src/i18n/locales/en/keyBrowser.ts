@@ -46,7 +46,7 @@ export const keyBrowser = {
     showAll: "Show all keys",
     create: "Create a key",
     unfinishedTitle: "No matches yet",
-    unfinishedMessage: "Part of DB {{index}} hasn’t been searched.",
+    unfinishedMessage: "DB {{index}} has more to search.",
     deletingTitle: "Deleting keys",
     deletingMessage: "Keep Keyloft open until this finishes.",
     offlineTitle: "Keys not loaded",

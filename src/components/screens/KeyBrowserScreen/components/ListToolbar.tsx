@@ -2,8 +2,9 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import ListTree from "lucide-react-native/icons/list-tree";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 
+import { useIsCompactWidth } from "components/screens/KeyBrowserScreen/hooks/useIsCompactWidth";
 import {
   useKeyBrowser,
   useKeyBrowserState,
@@ -15,9 +16,6 @@ import { useConnection } from "hooks/useSession";
 import { selectIsFiltered } from "stores/keyBrowserStore";
 
 import { TypeFilter } from "./TypeFilter";
-
-/** Below this width, divided by the font scale, "Select" is an icon. */
-const MIN_LABELLED_WIDTH = 360;
 
 const KeyCount = (): ReactElement => {
   const { t } = useTranslation();
@@ -42,7 +40,7 @@ const KeyCount = (): ReactElement => {
 
 const BrowsingControls = (): ReactElement => {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompactWidth = useIsCompactWidth();
   const { isReadOnly } = useConnection();
   const state = useKeyBrowserState("isGrouped", "setGrouped", "setSelection");
   const hasKeys = useKeyBrowser(({ keyCount }) => keyCount > 0);
@@ -51,12 +49,11 @@ const BrowsingControls = (): ReactElement => {
     isDisabled: !hasKeys,
     onPress: () => state.setSelection([]),
   };
-  const selectButton =
-    width / fontScale < MIN_LABELLED_WIDTH ? (
-      <IconButton variant="filled" icon={ListChecks} {...selectProps} />
-    ) : (
-      <Chip className="ml-1" {...selectProps} />
-    );
+  const selectButton = isCompactWidth ? (
+    <IconButton variant="filled" icon={ListChecks} {...selectProps} />
+  ) : (
+    <Chip className="ml-1" {...selectProps} />
+  );
 
   return (
     <>

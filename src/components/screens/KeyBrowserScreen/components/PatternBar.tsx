@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsCompactWidth } from "components/screens/KeyBrowserScreen/hooks/useIsCompactWidth";
 import {
   useKeyBrowser,
   useKeyBrowserState,
@@ -21,6 +22,7 @@ export const PatternBar = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isReadOnly } = useConnection();
+  const isCompactWidth = useIsCompactWidth();
   const isConnected = useIsConnected();
   const { pattern, setPattern, refresh } = useKeyBrowserState("pattern", "setPattern", "refresh");
   const isRefreshing = useKeyBrowser((state) => state.activity === "refreshing");
@@ -28,6 +30,7 @@ export const PatternBar = (): ReactElement => {
   const [draft, setDraft] = useState<string>();
   const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const text = draft ?? pattern;
+  const hasClearButton = !isCompactWidth && text !== DEFAULT_PATTERN && text !== "";
 
   useEffect(() => () => clearTimeout(debounceTimer.current), []);
 
@@ -55,7 +58,7 @@ export const PatternBar = (): ReactElement => {
         onSubmitEditing={() => search(text)}
         trailing={
           <View className="flex-row">
-            {text !== DEFAULT_PATTERN && text !== "" && (
+            {hasClearButton && (
               <IconButton
                 icon={X}
                 label={t("keyBrowser.clearPattern")}

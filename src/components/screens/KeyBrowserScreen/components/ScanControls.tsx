@@ -7,7 +7,6 @@ import {
   useKeyBrowserState,
 } from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
 import { Banner } from "components/ui/Banner";
-import { Button } from "components/ui/Button";
 import { ButtonRow } from "components/ui/ButtonRow";
 import { Chip } from "components/ui/Chip";
 import { useIsConnected } from "hooks/useSession";
@@ -48,13 +47,13 @@ export const ScanControls = (): ReactElement => {
       </ProgressLine>
       {activity !== "searchingAll" && (
         <ButtonRow>
-          <Button
-            variant="secondary"
+          <Chip
             label={t("keyBrowser.scan.loadMore")}
             isDisabled={!isConnected || activity !== "idle"}
             onPress={() => void loadMore()}
           />
-          <Button
+          <Chip
+            tone="violet"
             label={t("keyBrowser.scan.searchAll")}
             isDisabled={!isConnected}
             onPress={() => void searchAll()}
