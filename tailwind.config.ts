@@ -18,7 +18,6 @@ export default {
       transparent: "transparent",
       ...Object.fromEntries(Object.keys(COLORS.dark).map((name) => [name, `var(--${name})`])),
     },
-    fontFamily: FONT_FAMILIES,
     fontSize: {
       title: ["32px", "40px"],
       figure: ["24px", "32px"],
@@ -29,6 +28,8 @@ export default {
       data: ["13.5px", "21px"],
     },
     extend: {
+      // NativeWind's native preset extends `mono`, which would replace a value outside `extend`.
+      fontFamily: FONT_FAMILIES,
       spacing: { page: `${PAGE_PADDING}px` },
       borderRadius: { card: "16px", input: "12px" },
     },
