@@ -1,11 +1,8 @@
 // The preview compiles class names to CSS. These tests compile them as Metro does for a phone.
 import { readFileSync, readdirSync } from "node:fs";
-import postcss from "postcss";
-import { cssToReactNativeRuntime } from "react-native-css-interop/dist/css-to-rn";
-import tailwindcss from "tailwindcss";
-import loadConfig from "tailwindcss/loadConfig";
 import typescript from "typescript";
 
+import { compileNativeStyles } from "__tests__/support/nativeStyles";
 import { COLORS, FONT_FAMILIES } from "config/theme";
 
 /** A JSX attribute, constant, property or call whose strings are class names. */
@@ -47,18 +44,9 @@ let classNames: string[];
 let rules;
 
 beforeAll(async () => {
-  // The preset is the same for Android and iOS: it selects between them at run time.
-  process.env.NATIVEWIND_OS = "ios";
-  const config = loadConfig(`${process.cwd()}/tailwind.config.ts`);
-  classNames = [...readClassNames(), ...config.safelist];
-  const { css } = await postcss(tailwindcss(config)).process("@tailwind utilities", {
-    from: undefined,
-  });
-  rules = cssToReactNativeRuntime(css, { inlineRem: 16 }).rules;
-});
-
-afterAll(() => {
-  delete process.env.NATIVEWIND_OS;
+  const { safelist, styleData } = await compileNativeStyles();
+  rules = styleData.rules;
+  classNames = [...readClassNames(), ...safelist];
 });
 
 const getDeclarations = (className: string) =>

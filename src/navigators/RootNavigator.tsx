@@ -24,7 +24,12 @@ export const RootNavigator = (): ReactElement => {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Connections" component={ConnectionsScreen} />
         <Stack.Screen name="ConnectionEditor" component={ConnectionEditorScreen} />
-        <Stack.Screen name="Session" component={SessionNavigator} />
+        {/* From iOS 26 on, a swipe anywhere goes back by default, also one across a chart. */}
+        <Stack.Screen
+          name="Session"
+          component={SessionNavigator}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="TrustedHosts" component={TrustedHostsScreen} />
       </Stack.Navigator>

@@ -1,8 +1,10 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from "react";
+import { View } from "react-native";
 
 import { type ConfirmationRequest, ConfirmationSheet } from "components/ui/ConfirmationSheet";
 import { ToastHost } from "components/ui/ToastHost";
+import { useScreenLayerProps } from "components/ui/useLayerProps";
 import { type Confirm, ConfirmContext } from "providers/contexts";
 
 interface PendingConfirmation {
@@ -17,6 +19,7 @@ let lastConfirmationId = 0;
 export const OverlayProvider = ({ children }: { children: ReactNode }): ReactElement => {
   const [pending, setPending] = useState<PendingConfirmation>();
   const isAsking = useRef(false);
+  const screenLayerProps = useScreenLayerProps();
 
   const confirm = useCallback<Confirm>(async (request) => {
     // A request made while another is open, as by a double tap, is declined.
@@ -36,7 +39,9 @@ export const OverlayProvider = ({ children }: { children: ReactNode }): ReactEle
   return (
     <ConfirmContext value={confirm}>
       <BottomSheetModalProvider>
-        {children}
+        <View {...screenLayerProps} className="flex-1">
+          {children}
+        </View>
         {pending && (
           <ConfirmationSheet
             key={pending.id}

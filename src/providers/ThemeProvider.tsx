@@ -1,5 +1,5 @@
-import { vars } from "nativewind";
-import type { ReactElement, ReactNode } from "react";
+import { colorScheme, vars } from "nativewind";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StatusBar, View, useColorScheme } from "react-native";
 
 import { COLORS } from "config/theme";
@@ -16,6 +16,10 @@ interface ThemeProviderProps {
 export const ThemeProvider = ({ appearance, children }: ThemeProviderProps): ReactElement => {
   const systemScheme = useColorScheme() === "light" ? "light" : "dark";
   const scheme = appearance === "system" ? systemScheme : appearance;
+
+  // The native menus, share sheet and text selection controls then follow the app's setting.
+  useEffect(() => colorScheme.set(appearance), [appearance]);
+
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar barStyle={scheme === "dark" ? "light-content" : "dark-content"} />

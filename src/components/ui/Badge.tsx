@@ -15,7 +15,10 @@ interface BadgeProps {
 
 export const Badge = ({ label, icon, tone = "gray" }: BadgeProps): ReactElement => (
   <View
-    className={clsx("flex-row items-center gap-1 rounded-full px-2 py-[3px]", `bg-${tone}-tint`)}
+    className={clsx(
+      "max-w-full flex-row items-center gap-1 rounded-full px-2 py-[3px]",
+      `bg-${tone}-tint`,
+    )}
   >
     {icon && <Icon icon={icon} size={12} color={tone} />}
     <Text
@@ -23,6 +26,7 @@ export const Badge = ({ label, icon, tone = "gray" }: BadgeProps): ReactElement 
       color={tone}
       figures={/\d/.test(label) ? "tabular" : "proportional"}
       numberOfLines={1}
+      className="shrink"
     >
       {label}
     </Text>

@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconTile } from "components/ui/Icon";
 import { Text } from "components/ui/Text";
+import { useSheetLayerProps } from "components/ui/useLayerProps";
 import { useSheetPresentation } from "components/ui/useSheetPresentation";
 import type { Tone } from "config/theme";
 import { useConfirmDiscard } from "hooks/useConfirm";
@@ -82,6 +83,7 @@ export const Sheet = (props: SheetProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const sessionStores = useContext(SessionStoresContext);
+  const layerProps = useSheetLayerProps(isOpen);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: 220 });
 
   const requestClose = useRef(onClose);
@@ -105,6 +107,7 @@ export const Sheet = (props: SheetProps): ReactElement => {
 
   const content = (
     <View
+      {...layerProps}
       role="dialog"
       aria-modal
       aria-label={title}

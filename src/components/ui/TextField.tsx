@@ -1,14 +1,15 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { clsx } from "clsx";
 import { type ReactElement, type ReactNode, type Ref, useContext, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { MAX_FONT_SCALE, Text } from "components/ui/Text";
+import { useAnnouncement } from "components/ui/useAnnouncement";
 import { FONT_FAMILIES } from "config/theme";
 import { useAppColorScheme, useColors } from "hooks/useTheme";
 import { IsInSheetContext } from "providers/contexts";
 
-/** Stops the keyboard from changing data. On iOS, `spellCheck` also controls smart punctuation. */
+/** Stops the keyboard from changing data. AppDelegate.swift turns smart punctuation off. */
 const VERBATIM_INPUT_PROPS = {
   autoCapitalize: "none",
   autoComplete: "off",
@@ -17,6 +18,8 @@ const VERBATIM_INPUT_PROPS = {
   smartInsertDelete: false,
   importantForAutofill: "no",
 } satisfies TextInputProps;
+
+const SELECTION_ALPHA_HEX = "66";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   /** The accessible name, also shown above the field unless `labelPosition` is "hidden". */
@@ -71,6 +74,7 @@ export const TextField = ({
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
   const focusClassName = isFocused ? "border-accent" : "border-border";
+  useAnnouncement(error);
 
   return (
     <View className={clsx("gap-1.5", height === "fill" && "flex-1", className)}>
@@ -94,7 +98,12 @@ export const TextField = ({
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
+          // iOS makes the highlight translucent itself. Android paints it as given.
+          selectionColor={
+            Platform.OS === "android" ? `${colors.accent}${SELECTION_ALPHA_HEX}` : colors.accent
+          }
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           style={[
             styles.input,
             styles[font],
