@@ -38,6 +38,8 @@ const ConfirmationForm = ({ request, onAnswer }: ConfirmationFormProps): ReactEl
           label={t("common.typeToConfirm", { text: requiredText })}
           value={typedText}
           onChangeText={setTypedText}
+          // The key only closes the keyboard, which uncovers the buttons.
+          returnKeyType="done"
         />
       )}
       <ButtonRow>

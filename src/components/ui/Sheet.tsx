@@ -15,7 +15,7 @@ import {
   useRef,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -46,6 +46,9 @@ export interface SheetProps {
 }
 
 const FULL_SNAP_POINTS = ["92%"];
+
+/** In a shorter window, in points, the icon would push the buttons behind the keyboard. */
+const MIN_HEIGHT_FOR_ICON = 600;
 
 const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
   <View pointerEvents="none" style={style} className="rounded-t-3xl bg-sheet" />
@@ -81,6 +84,7 @@ export const Sheet = (props: SheetProps): ReactElement => {
   const { isOpen, onClose, onDismissed, title, subtitle, icon, tone = "violet", children } = props;
   const { hasUnsavedChanges = false, size = "content" } = props;
   const insets = useSafeAreaInsets();
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   const confirmDiscard = useConfirmDiscard();
   const sessionStores = useContext(SessionStoresContext);
   const layerProps = useSheetLayerProps(isOpen);
@@ -115,7 +119,7 @@ export const Sheet = (props: SheetProps): ReactElement => {
       className={size === "full" ? "flex-1 gap-4 px-page pt-1" : "gap-4 px-page pt-1"}
       style={{ paddingBottom: insets.bottom + 16 }}
     >
-      {icon && <IconTile icon={icon} tone={tone} size="large" />}
+      {icon && hasRoomForIcon && <IconTile icon={icon} tone={tone} size="large" />}
       <View className="gap-1">
         <Text variant="heading" role="heading" numberOfLines={4}>
           {title}
