@@ -1,4 +1,5 @@
 import { useRef } from "react";
+import { Keyboard } from "react-native";
 
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { type AsyncAction, useAsyncAction } from "hooks/useAsyncAction";
@@ -27,6 +28,8 @@ export const useEditorSubmit = <Input>(
 
   const action = useAsyncAction(
     async (input: Input) => {
+      // On a small phone, the keyboard would leave no room for an error.
+      Keyboard.dismiss();
       if (hasWritten.current || !(await options.write(input))) {
         return;
       }

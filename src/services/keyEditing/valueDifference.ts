@@ -1,7 +1,7 @@
 import { type ByteString, asBytes } from "helpers/bytes";
 import { sliceAtCharacterBoundary, toDisplayText } from "helpers/displayText";
 
-const CONTEXT_BYTE_COUNT = 80;
+const CONTEXT_BYTE_COUNT = 40;
 const MAX_CHANGED_BYTE_COUNT = 600;
 
 /** Display text of the part of a value that differs from another, with its surroundings. */

@@ -19,7 +19,7 @@ interface FigureProps {
 }
 
 const Figure = ({ label, value, color = "primary" }: FigureProps): ReactElement => (
-  <View accessible role="group" aria-label={`${label}: ${value}`} className="min-w-[30%] gap-0.5">
+  <View accessible role="group" aria-label={`${label}: ${value}`} className="min-w-[27%] gap-0.5">
     <Text variant="caption" color="secondary">
       {label}
     </Text>
@@ -66,12 +66,14 @@ export const KeyFigures = ({
   const { t } = useTranslation();
   const { content, expiresAt, memoryByteCount } = loadedKey;
   return (
-    <View className="flex-row flex-wrap gap-2 rounded-card bg-card px-4 py-3">
-      {expiresAt === null ? (
-        <Figure label={t("keyDetail.figures.ttl")} value={t("keyDetail.figures.noExpiry")} />
-      ) : (
-        <Countdown openKey={openKey} expiresAt={expiresAt} />
-      )}
+    <View className="flex-row flex-wrap gap-x-2 gap-y-3 rounded-card bg-card px-4 py-3">
+      <View className="min-w-[35%]">
+        {expiresAt === null ? (
+          <Figure label={t("keyDetail.figures.ttl")} value={t("keyDetail.figures.noExpiry")} />
+        ) : (
+          <Countdown openKey={openKey} expiresAt={expiresAt} />
+        )}
+      </View>
       {memoryByteCount !== null && (
         <Figure label={t("keyDetail.figures.memory")} value={formatByteSize(memoryByteCount)} />
       )}

@@ -15,7 +15,9 @@ import { toClipboardText } from "helpers/value/editableText";
 import { useCopyText } from "hooks/useCopyText";
 
 /** A longer name starts collapsed, so that the value stays within reach. */
-const COLLAPSED_BYTE_COUNT = 120;
+const COLLAPSED_BYTE_COUNT = 80;
+/** A longer name takes the smaller font, with which more of it fits on a line. */
+const MAX_LARGE_NAME_LENGTH = 18;
 
 interface KeyTitleProps {
   name: ByteString;
@@ -38,7 +40,7 @@ export const KeyTitle = ({ name, typeName, children }: KeyTitleProps): ReactElem
         size="large"
       />
       <View className="ml-3 min-h-11 flex-1 justify-center">
-        <Text variant="dataLarge" role="heading">
+        <Text variant={name.length > MAX_LARGE_NAME_LENGTH ? "data" : "dataLarge"} role="heading">
           {formatKeyName(name, isExpanded ? Infinity : COLLAPSED_BYTE_COUNT)}
         </Text>
         {appearance && (

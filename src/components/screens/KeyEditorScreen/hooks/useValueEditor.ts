@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { useEditorSubmit } from "components/keyEditing/useEditorSubmit";
 import { hasErrorCode } from "helpers/AppError";
@@ -88,6 +89,9 @@ export const useValueEditor = (options: ValueEditorOptions): ValueEditorModel =>
     setInputError(parsed.error);
     if (parsed.error === undefined) {
       saving.run({ target, value: parsed.value, expectedValue });
+    } else {
+      // The error is below the input, where the keyboard can cover it.
+      Keyboard.dismiss();
     }
   };
 
