@@ -8,6 +8,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import { Icon } from "components/ui/Icon";
 import { Text } from "components/ui/Text";
+import { useAnnouncement } from "components/ui/useAnnouncement";
 import { formatLatency } from "helpers/format";
 import { useColors } from "hooks/useTheme";
 import { describeError } from "i18n/describeError";
@@ -65,6 +66,9 @@ export const TestReportCard = ({ report }: { report: TestReport }): ReactElement
   const { t } = useTranslation();
   const currentStep = report.steps.find((step) => step.durationMs === undefined);
   const errorText = report.error && describeError(report.error);
+  const stateText = t(`editor.test.states.${report.state}`);
+  const resultText = errorText ? `${stateText}. ${errorText.title}` : stateText;
+  useAnnouncement(report.state === "running" ? undefined : resultText);
 
   const getStepState = (step: TestStep): StepState => {
     if (step.durationMs !== undefined) {
@@ -76,8 +80,7 @@ export const TestReportCard = ({ report }: { report: TestReport }): ReactElement
   return (
     <View
       role={report.state === "failed" ? "alert" : "status"}
-      aria-live="polite"
-      aria-label={t(`editor.test.states.${report.state}`)}
+      aria-label={stateText}
       className={clsx(
         "gap-2 rounded-card border bg-sheet px-3.5 py-3",
         BORDER_CLASSES[report.state],
