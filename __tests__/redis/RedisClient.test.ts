@@ -15,6 +15,12 @@ const createClient = (options = {}) => {
   return { client, peer, sendReply: (text) => emitData(asBytes(text)), emitClose };
 };
 
+/** Runs a pending command timer a minute late, as the platform does when the app resumes. */
+const resumeAfterSuspension = () => {
+  jest.setSystemTime(Date.now() + 60_000);
+  jest.advanceTimersByTime(COMMAND_TIMEOUT_MS);
+};
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -54,6 +60,22 @@ describe("RedisClient", () => {
     jest.advanceTimersByTime(15_000);
     await expect(result).rejects.toMatchObject({ code: "commandTimeout" });
     expect(peer.isClosed).toBe(true);
+  });
+
+  it("accepts a reply that waited in the socket while the app was suspended", async () => {
+    const { client, sendReply } = createClient();
+    const result = client.send(["PING"]);
+    resumeAfterSuspension();
+    sendReply(":1\r\n");
+    expect(await result).toBe(1);
+  });
+
+  it("times out 15 s after a suspension when no reply follows", async () => {
+    const { client } = createClient();
+    const result = client.send(["PING"]);
+    resumeAfterSuspension();
+    jest.advanceTimersByTime(COMMAND_TIMEOUT_MS);
+    await expect(result).rejects.toMatchObject({ code: "commandTimeout" });
   });
 
   it("rejects pending commands when the server closes the connection", async () => {

@@ -3,6 +3,7 @@ import { hasErrorCode, toError } from "helpers/AppError";
 import { TransportError } from "helpers/TransportError";
 import type { ByteStream } from "helpers/byteStream";
 import type { ByteString } from "helpers/bytes";
+import { startTimeout } from "helpers/startTimeout";
 import { ReplyDecoder } from "redis/ReplyDecoder";
 import { type Command, type CommandSender, encodeCommands } from "redis/command";
 import { ClientError, ReplyError } from "redis/errors";
@@ -22,7 +23,7 @@ export interface RedisClientOptions {
 interface PendingPipeline {
   commandCount: number;
   replies: Reply[];
-  timer: ReturnType<typeof setTimeout>;
+  cancelTimeout: () => void;
   resolve: (replies: Reply[]) => void;
   reject: (error: Error) => void;
 }
@@ -40,6 +41,7 @@ export const unwrapReply = ([reply = null]: Reply[]): Reply => {
  * cannot be matched to another command.
  */
 export class RedisClient implements CommandSender {
+  hasReceivedData = false;
   private readonly pendingPipelines: PendingPipeline[] = [];
   private closeReason: Error | undefined;
 
@@ -50,6 +52,7 @@ export class RedisClient implements CommandSender {
     const decoder = new ReplyDecoder((reply) => this.handleReply(reply), options.maxValueLength);
     stream.setListener({
       onData: (bytes: ByteString) => {
+        this.hasReceivedData = true;
         try {
           decoder.decode(bytes);
         } catch (error) {
@@ -65,6 +68,12 @@ export class RedisClient implements CommandSender {
     return this.closeReason !== undefined;
   }
 
+  throwIfClosed(): void {
+    if (this.closeReason) {
+      throw this.closeReason;
+    }
+  }
+
   /** Authenticates, selects `databaseIndex` and sends PING, in one round trip. */
   connect(credentials: Credentials, databaseIndex: number): Promise<HandshakeResult> {
     return runHandshake(this, credentials, databaseIndex);
@@ -75,19 +84,18 @@ export class RedisClient implements CommandSender {
   }
 
   pipeline(commands: readonly Command[]): Promise<Reply[]> {
-    if (this.closeReason) {
-      return Promise.reject(this.closeReason);
-    }
-    if (commands.length === 0) {
-      return Promise.resolve([]);
-    }
     return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => {
+      this.throwIfClosed();
+      if (commands.length === 0) {
+        resolve([]);
+        return;
+      }
+      const cancelTimeout = startTimeout(COMMAND_TIMEOUT_MS, () => {
         const message = `no reply within COMMAND_TIMEOUT_MS ${COMMAND_TIMEOUT_MS}`;
         this.fail(new ClientError("commandTimeout", message));
-      }, COMMAND_TIMEOUT_MS);
+      });
       const commandCount = commands.length;
-      this.pendingPipelines.push({ commandCount, replies: [], timer, resolve, reject });
+      this.pendingPipelines.push({ commandCount, replies: [], cancelTimeout, resolve, reject });
       this.stream.write(encodeCommands(commands));
     });
   }
@@ -106,12 +114,13 @@ export class RedisClient implements CommandSender {
     this.closeReason ??= reason;
     this.stream.close();
     for (const pendingPipeline of this.pendingPipelines.splice(0)) {
-      clearTimeout(pendingPipeline.timer);
+      pendingPipeline.cancelTimeout();
       pendingPipeline.reject(this.closeReason);
     }
   }
 
-  private fail(error: Error): void {
+  /** Closes an open connection, and reports `error` to the `onClose` option. */
+  fail(error: Error): void {
     if (!this.closeReason) {
       this.close(error);
       this.options.onClose?.(error);
@@ -137,7 +146,7 @@ export class RedisClient implements CommandSender {
       this.fail(new ClientError("invalidReply", "reply arrived with no pending command"));
     } else if (pendingPipeline.replies.push(reply) === pendingPipeline.commandCount) {
       this.pendingPipelines.shift();
-      clearTimeout(pendingPipeline.timer);
+      pendingPipeline.cancelTimeout();
       pendingPipeline.resolve(pendingPipeline.replies);
     }
   }

@@ -156,6 +156,12 @@ describe("background", () => {
     app.device.setForeground(false);
     expect(jest.getTimerCount()).toBe(0);
   });
+
+  it("runs no keepalive for a session that opens in the background", async () => {
+    app.device.setForeground(false);
+    await openSession();
+    expect(jest.getTimerCount()).toBe(0);
+  });
 });
 
 describe("read-only connection", () => {
@@ -191,6 +197,19 @@ describe("current DB", () => {
     const switching = session.selectDatabase(99).catch((error) => error.code);
     await session.getSender(0).send(["SET", KEY, 1]);
     expect([await switching, fakeRedis.execute(["EXISTS", KEY])]).toEqual(["invalidDatabase", 1]);
+  });
+
+  it.each([
+    ["no longer exists", "ERR DB index is out of range"],
+    ["is no longer permitted", "NOPERM this user has no permissions to run the 'select' command"],
+  ])("returns to the saved DB on Retry when the open DB %s", async (_description, errorText) => {
+    const { session, getStatus } = await openSession();
+    await session.selectDatabase(9);
+    session.disconnect();
+    fakeRedis.failCommand("SELECT", errorText);
+    await session.connect();
+    await session.connect();
+    expect(getStatus()).toMatchObject({ state: "connected", currentDb: 0 });
   });
 
   it("moves a dedicated connection to the current DB before its next command", async () => {

@@ -41,6 +41,7 @@ export class Session {
   readonly status: StoreApi<SessionStatus>;
   private link: SessionLink | undefined;
   private isForeground = true;
+  /** Renewed at each connect, because command modules cache what a server permits by sender. */
   private readonly senders = new Map<DatabaseTarget, CommandSender>();
 
   constructor(private readonly options: SessionOptions) {
@@ -84,6 +85,10 @@ export class Session {
       link.close();
     } else if (error) {
       this.fail(error);
+      // The DB switcher needs a connection, so Retry must not insist on a DB that is refused.
+      if (hasErrorCode(error, "invalidDatabase", "noPermission")) {
+        this.status.setState({ currentDb: this.connection.dbIndex });
+      }
     } else {
       this.updateKeepalive();
       this.loadServerDetails();

@@ -116,7 +116,7 @@ export class SessionClient {
       const status = expectStatus(await this.client.send(["SELECT", databaseIndex]));
       if (status !== "OK") {
         const error = new ClientError("unexpectedReply", `SELECT replied ${status}, expected OK`);
-        this.close(error);
+        this.client.fail(error);
         throw error;
       }
       resultingIndex = databaseIndex;

@@ -19,7 +19,7 @@ export interface SessionLinkOptions {
   openTransport: TransportOpener;
   getCurrentDb: () => number;
   onLatency: (latencyMs: number) => void;
-  /** Called when the transport or the main connection fails after `open` has resolved. */
+  /** Called when the transport or the main connection fails after the handshake. */
   onFailure: (error: Error) => void;
 }
 
@@ -38,13 +38,14 @@ export class SessionLink {
   /** Opens the transport and the main connection. The caller must call `close` if it rejects. */
   open(): Promise<void> {
     const { settings, readSecrets, openTransport, onFailure, onLatency } = this.options;
+    // Before the handshake, a transport that fails also fails the running step, which reports it.
     const onClose = (error: Error): void => this.mainClient && onFailure(error);
 
     return this.runAttempt(async (timeout) => {
       const secrets = await readSecrets();
       const transport = await openTransport({ settings, secrets, timeout, runStep, onClose });
       this.route = { transport, secrets };
-      const { client, latencyMs } = await this.addClient(timeout, { onClose });
+      const { client, latencyMs } = await this.addClient(timeout, { onClose: onFailure });
       this.mainClient = client;
       onLatency(latencyMs);
     });
@@ -106,7 +107,7 @@ export class SessionLink {
     timeout: ConnectTimeout,
     options: SessionClientOptions,
   ): Promise<{ client: SessionClient; latencyMs: number }> {
-    if (!this.route || timeout.signal.aborted) {
+    if (!this.route) {
       throw new TransportError("aborted", "link closed before the connection opened");
     }
     const { settings, getCurrentDb } = this.options;
@@ -118,6 +119,10 @@ export class SessionLink {
       options,
       databaseIndex: getCurrentDb(),
     });
+    if (timeout.signal.aborted) {
+      connectedClient.client.close();
+      throw new TransportError("aborted", "link closed after the handshake");
+    }
     const client = new SessionClient(connectedClient, {
       isReadOnly: settings.isReadOnly,
       getCurrentDb,

@@ -18,6 +18,7 @@ export class SessionManager {
 
   add(connectionId: string, session: Session): void {
     this.sessions.set(connectionId, session);
+    session.setForeground(this.backgroundStartTime === undefined);
   }
 
   remove(connectionId: string): void {

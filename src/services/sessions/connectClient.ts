@@ -56,12 +56,15 @@ export const connectClient = async (request: ClientRequest): Promise<ConnectedCl
     const handshakeResult = await request.runStep("ping", () =>
       client.connect(credentials, request.databaseIndex),
     );
+    // The connection can end between the last reply and this line, while `onClose` is withheld.
+    client.throwIfClosed();
     isConnected = true;
     return { client, ...handshakeResult };
   } catch (error) {
     closeClient();
     // A TLS port answers plaintext by closing the connection.
-    if (!settings.tlsEnabled && hasErrorCode(error, "connectionClosed")) {
+    const isSilentClose = !client.hasReceivedData && hasErrorCode(error, "connectionClosed");
+    if (!settings.tlsEnabled && isSilentClose) {
       throw new ClientError("tlsRequired", "server closed a plaintext connection without a reply");
     }
     throw error;

@@ -24,7 +24,8 @@ const client: ErrorTexts<ClientErrorCode> = {
   },
   tlsRequired: {
     title: "The server may need TLS",
-    message: "It closed the connection without answering. Turn on TLS, or check the port.",
+    message:
+      "It closed the connection without answering. Turn on TLS, or check that Redis is running on this port.",
   },
   elementLimit: {
     title: "Reply too long",
