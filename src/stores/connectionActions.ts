@@ -54,6 +54,8 @@ export const createConnectionActions = (
     deleteConnection: async (connectionId) => {
       sessions.getState().discard(connectionId);
       connections.setState({ value: await repository.remove(connectionId) });
+      // The card stayed on screen until now, so a tap may have opened another session.
+      sessions.getState().discard(connectionId);
     },
   };
 };

@@ -71,8 +71,9 @@ export const createSessionsStore = (dependencies: SessionsDependencies): Session
         if (status.state === "connected" && previous.state !== "connected") {
           saveConnectionDetails(id, { lastConnectedAt: new Date().toISOString() });
         }
-        if (status.serverDetails !== previous.serverDetails) {
-          saveConnectionDetails(id, { databaseCount: status.serverDetails?.databaseCount });
+        const databaseCount = status.serverDetails?.databaseCount;
+        if (databaseCount !== undefined && status.serverDetails !== previous.serverDetails) {
+          saveConnectionDetails(id, { databaseCount });
         }
       });
 

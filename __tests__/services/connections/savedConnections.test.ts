@@ -2,9 +2,10 @@ import { createFakeServer } from "__tests__/support/headlessApp";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { startHeadlessApp } from "dev/headlessApp";
 import { OTHER_REDIS_PASSWORD, REDIS_PASSWORD } from "dev/testLogins";
+import { CONNECTIONS_RECORD } from "services/connections/connection";
 import { getCopyName } from "services/connections/getCopyName";
 
-const { sockets } = createFakeServer({ password: REDIS_PASSWORD });
+const { fakeRedis, sockets } = createFakeServer({ password: REDIS_PASSWORD });
 
 let app;
 let connection;
@@ -22,7 +23,10 @@ beforeEach(async () => {
   );
 });
 
-afterEach(() => app.stop());
+afterEach(() => {
+  app.stop();
+  fakeRedis.clearFaults();
+});
 
 describe("saving a connection", () => {
   it("stores the password in the secret store", () => {
@@ -63,6 +67,27 @@ describe("saving a connection", () => {
     expect(Object.values(getSecrets())).toEqual([REDIS_PASSWORD]);
   });
 
+  it("restores the password when the secret store drops it and then fails", async () => {
+    const { secrets } = app.device;
+    // The iOS Keychain replaces an item by a delete and an insert.
+    jest.spyOn(secrets, "set").mockImplementationOnce(async (key) => {
+      await secrets.remove(key);
+      throw new Error("insert failed");
+    });
+    await expect(saveChanges({}, { password: OTHER_REDIS_PASSWORD })).rejects.toMatchObject({
+      code: "secretStoreUnavailable",
+    });
+    expect(Object.values(getSecrets())).toEqual([REDIS_PASSWORD]);
+  });
+
+  it("reports the first failure when a secret cannot be restored", async () => {
+    app.device.storage.isFailing = true;
+    jest.spyOn(app.device.secrets, "remove").mockRejectedValue(new Error("remove failed"));
+    await expect(saveChanges({}, { ssh: OTHER_REDIS_PASSWORD })).rejects.toMatchObject({
+      code: "storageUnavailable",
+    });
+  });
+
   it("closes its session", async () => {
     const { session } = await app.connect(connection.id);
     await saveChanges({ name: "Renamed" });
@@ -75,10 +100,40 @@ describe("saving a connection", () => {
     expect(await app.connect(connection.id)).toBe(sessionStores);
   });
 
-  it("drops the session's data when the server changes", async () => {
-    const sessionStores = await app.connect(connection.id);
-    await saveChanges({ port: 6380 });
-    expect(await app.connect(connection.id)).not.toBe(sessionStores);
+  it.each([{ port: 6380 }, { dbIndex: 1 }, { tlsServerName: "other.example.com" }])(
+    "drops the session's data after a change to %j",
+    async (settings) => {
+      const sessionStores = await app.connect(connection.id);
+      await saveChanges(settings);
+      expect(await app.connect(connection.id)).not.toBe(sessionStores);
+    },
+  );
+});
+
+describe("the saved DB count", () => {
+  beforeEach(async () => {
+    await app.connect(connection.id);
+    await waitUntil(() => getConnections()[0].databaseCount);
+    [connection] = getConnections();
+  });
+
+  it("stays when the DB index changes", async () => {
+    await saveChanges({ dbIndex: 1 });
+    expect(getConnections()[0].databaseCount).toBe(16);
+  });
+
+  it("is forgotten, with the last connect time, when the server changes", async () => {
+    await saveChanges({ host: "other.example.com" });
+    const [{ databaseCount, lastConnectedAt }] = getConnections();
+    expect([databaseCount, lastConnectedAt]).toEqual([undefined, undefined]);
+  });
+
+  it("stays when a busy server cannot report it", async () => {
+    app.stores.sessions.getState().discard(connection.id);
+    fakeRedis.failCommand("CONFIG", "BUSY Redis is busy running a script.");
+    const { session } = await app.connect(connection.id);
+    await waitUntil(() => session.status.getState().serverDetails);
+    expect((await app.stores.records.load(CONNECTIONS_RECORD))[0].databaseCount).toBe(16);
   });
 });
 
@@ -121,6 +176,26 @@ describe("deleting a connection", () => {
     const { session } = await app.connect(connection.id);
     await app.stores.deleteConnection(connection.id);
     expect(session.isOpen).toBe(false);
+  });
+
+  it("closes a session that opens while the stores are being updated", async () => {
+    const deleting = app.stores.deleteConnection(connection.id);
+    app.stores.sessions.getState().connect(connection.id);
+    const { session } = app.stores.sessions.getState().sessionStores[connection.id];
+    await deleting;
+    expect(session.isOpen).toBe(false);
+  });
+
+  it.each([
+    ["storage", "storageUnavailable"],
+    ["secrets", "secretStoreUnavailable"],
+  ])("keeps it and its password when the %s adapter fails", async (storeName, code) => {
+    app.device[storeName].isFailing = true;
+    await expect(app.stores.deleteConnection(connection.id)).rejects.toMatchObject({ code });
+    expect([getConnections(), Object.values(getSecrets())]).toEqual([
+      [connection],
+      [REDIS_PASSWORD],
+    ]);
   });
 });
 

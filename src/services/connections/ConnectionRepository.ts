@@ -6,6 +6,7 @@ import {
   type ConnectionSettings,
   getConnectionKey,
   getOwnerId,
+  hasSameServer,
 } from "services/connections/connection";
 import type { RecordStorage } from "services/storage/RecordStorage";
 import { StorageError } from "services/storage/StorageError";
@@ -63,10 +64,13 @@ export class ConnectionRepository {
           const key = getConnectionKey(connection.id, kind);
           const secret = changes[kind];
           if (secret || (secret === "" && previous?.[SECRET_FLAGS[kind]])) {
-            // An unreadable secret must stay replaceable, so a failed read counts as absent.
-            const replacedSecret = await this.secrets.get(key).catch(() => null);
+            // An unreadable secret cannot be restored, but it must stay replaceable.
+            const replacedSecret = await this.secrets.get(key).catch(() => undefined);
+            // Recorded before the write, which on iOS deletes the item even when it then fails.
+            if (replacedSecret !== undefined) {
+              replacedSecrets.set(key, replacedSecret);
+            }
             await this.writeSecret(key, secret);
-            replacedSecrets.set(key, replacedSecret);
           }
         }
         return await this.records.update(CONNECTIONS_RECORD, (connections) =>
@@ -75,23 +79,28 @@ export class ConnectionRepository {
             : [...connections, connection],
         );
       } catch (error) {
-        for (const [key, replacedSecret] of replacedSecrets) {
-          await this.writeSecret(key, replacedSecret);
-        }
+        await Promise.allSettled(
+          [...replacedSecrets].map(([key, secret]) => this.writeSecret(key, secret)),
+        );
         throw error;
       }
     });
   }
 
-  /** Deletes the connection `connectionId` with its secrets and records. */
+  /** Deletes `connectionId` with its secrets and records. A rejection changes nothing. */
   remove(connectionId: string): Promise<Connection[]> {
     const isOwned = (key: string): boolean => getOwnerId(key) === connectionId;
     return this.enqueue(async () => {
-      await removeKeys(this.secrets, isOwned);
-      await this.records.remove(isOwned);
-      return this.records.update(CONNECTIONS_RECORD, (connections) =>
+      const secretKeys = (await this.secrets.listKeys()).filter(isOwned);
+      const remainingConnections = await this.records.update(CONNECTIONS_RECORD, (connections) =>
         connections.filter(({ id }) => id !== connectionId),
       );
+      // What a failure leaves behind here is an orphan, which the next start removes.
+      await Promise.allSettled([
+        ...secretKeys.map((key) => this.secrets.remove(key)),
+        this.records.remove(isOwned),
+      ]);
+      return remainingConnections;
     });
   }
 
@@ -138,16 +147,17 @@ export class ConnectionRepository {
     const now = new Date().toISOString();
     const hasSecret = (kind: SecretKind): boolean =>
       changes[kind] === undefined ? previous?.[SECRET_FLAGS[kind]] === true : changes[kind] !== "";
+    const isSameServer = previous !== undefined && hasSameServer(previous, settings);
     return {
       ...settings,
       id: previous?.id ?? this.adapters.crypto.randomUUID(),
       hasPassword: hasSecret("password"),
       hasSshSecret: hasSecret("ssh"),
       hasTlsKey: hasSecret("tls"),
-      databaseCount: previous?.databaseCount,
+      databaseCount: isSameServer ? previous.databaseCount : undefined,
       createdAt: previous?.createdAt ?? now,
       updatedAt: now,
-      lastConnectedAt: previous?.lastConnectedAt,
+      lastConnectedAt: isSameServer ? previous.lastConnectedAt : undefined,
     };
   }
 }

@@ -68,11 +68,22 @@ export const DEFAULT_CONNECTION_SETTINGS: ConnectionSettings = {
 export const getConnectionSettings = (connection: ConnectionSettings): ConnectionSettings =>
   connectionSettingsSchema.parse(connection);
 
+/** A proxy can route by the TLS server name, so that name also identifies the server. */
+const SERVER_FIELDS = [
+  "host",
+  "port",
+  "tlsServerName",
+  "sshEnabled",
+  "sshHost",
+  "sshPort",
+] as const;
+
+export const hasSameServer = (left: ConnectionSettings, right: ConnectionSettings): boolean =>
+  SERVER_FIELDS.every((field) => left[field] === right[field]);
+
 /** Returns whether both settings reach the same server and start on the same DB. */
 export const hasSameTarget = (left: ConnectionSettings, right: ConnectionSettings): boolean =>
-  (["host", "port", "dbIndex", "sshEnabled", "sshHost", "sshPort"] as const).every(
-    (field) => left[field] === right[field],
-  );
+  hasSameServer(left, right) && left.dbIndex === right.dbIndex;
 
 /** Returns the storage key of a secret or record that belongs to the connection `connectionId`. */
 export const getConnectionKey = (connectionId: string, suffix: string): string =>
