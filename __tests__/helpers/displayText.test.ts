@@ -22,6 +22,14 @@ describe("toDisplayText", () => {
     expect(toDisplayText(encodeUtf8("a\u202eb"))).toBe("a\\xe2\\x80\\xaeb");
   });
 
+  it.each([
+    ["a soft hyphen", "\u00ad", "\\xc2\\xad"],
+    ["a left-to-right mark", "\u200e", "\\xe2\\x80\\x8e"],
+    ["a word joiner", "\u2060", "\\xe2\\x81\\xa0"],
+  ])("escapes %s, which would make two names look alike", (_description, character, expected) => {
+    expect(toDisplayText(encodeUtf8(character))).toBe(expected);
+  });
+
   it("cuts long input between characters", () => {
     expect(toDisplayText(encodeUtf8("ééé"), 3)).toBe("é…");
   });

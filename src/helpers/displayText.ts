@@ -1,7 +1,8 @@
 import { type ByteString, asBytes, decodeUtf8, encodeUtf8 } from "helpers/bytes";
 
 /** Control characters, and format characters that are invisible or reorder the text around them. */
-const HIDDEN_CHARACTERS = /[\x00-\x1f\x7f-\x9f\u200b\u2028-\u202e\u2066-\u2069\ufeff]/g;
+const HIDDEN_CHARACTERS =
+  /[\x00-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u2028-\u202e\u2060-\u2069\ufeff]/g;
 
 /** A well-formed multi-byte UTF-8 sequence (RFC 3629, section 4), or else one high byte. */
 const NON_ASCII_SEQUENCE =
