@@ -6,9 +6,11 @@ import { KILOBYTE } from "config/limits";
 import { startFaultProxy } from "dev/servers/faultProxy";
 import { startOpensshServer } from "dev/servers/opensshServer";
 import { startRedisServer } from "dev/servers/redisServer";
+import { seedKeys } from "dev/servers/seedKeys";
 import { encodeUtf8 } from "helpers/bytes";
 import { pushListItem } from "redis/commands/lists";
 import { openKey } from "redis/commands/openKey";
+import { DELETE_BATCH_SIZE } from "services/keys/keyLimits";
 
 const KEY = encodeUtf8("queue");
 const LARGE_VALUE = encodeUtf8("x".repeat(256 * KILOBYTE));
@@ -44,7 +46,7 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
   const addConnection = async (server = redis.server) => {
     const { proxy, settings } = await ROUTES[routeName](server);
     const { id } = await context.app.addConnection(settings, context.keySecrets);
-    const connect = async () => (await context.app.connect(id)).session;
+    const connect = () => context.app.connect(id);
     const getStatus = () => context.app.stores.sessions.getState().statuses[id];
 
     /** Waits for the error state. A stall shows only when a timeout has passed. */
@@ -60,9 +62,18 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
 
   const openSession = async (server?) => {
     const route = await addConnection(server);
-    const session = await route.connect();
+    const { session, keyBrowser } = await route.connect();
     await waitUntil(() => route.getStatus().serverDetails);
-    return { ...route, session };
+    return { ...route, session, keyBrowser };
+  };
+
+  /** Opens a session whose plan deletes every key, in two batches. */
+  const prepareBulkDelete = async () => {
+    await seedKeys(redis.client, "old:", 2 * DELETE_BATCH_SIZE);
+    const route = await openSession();
+    const { bulkDelete } = route.keyBrowser.getState();
+    await bulkDelete.getState().prepareMatching({ pattern: encodeUtf8("*") });
+    return { ...route, bulkDelete };
   };
 
   beforeEach(useFakeClock);
@@ -110,12 +121,43 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
     ]);
   });
 
+  it.each(FAULT_KINDS)("sends no further batch of a bulk delete after a %s", async (kind) => {
+    const { proxy, connect, waitForError, bulkDelete } = await prepareBulkDelete();
+    proxy.injectFault({ kind, direction: "reply", afterByteCount: 1 });
+    const deleting = bulkDelete.getState().confirm();
+
+    await waitForError(kind);
+    await deleting;
+    await connect();
+    expect(bulkDelete.getState().operation.result).toMatchObject({
+      unknownCount: DELETE_BATCH_SIZE,
+      remainingCount: DELETE_BATCH_SIZE,
+    });
+    expect(await redis.client.send(["DBSIZE"])).toBe(DELETE_BATCH_SIZE);
+  });
+
+  it("completes a bulk delete on a slow link", async () => {
+    jest.useRealTimers();
+    const { proxy, bulkDelete } = await prepareBulkDelete();
+    proxy.setRoundTripTime(200);
+    await bulkDelete.getState().confirm();
+    expect(bulkDelete.getState().operation.result.deletedCount).toBe(2 * DELETE_BATCH_SIZE);
+  });
+
+  it("reads a whole large value on a slow link", async () => {
+    jest.useRealTimers();
+    await redis.client.send(["SET", KEY, LARGE_VALUE]);
+    const { proxy, session } = await openSession();
+    proxy.setRoundTripTime(200);
+    expect((await session.getSender(0).send(["GET", KEY])) === LARGE_VALUE).toBe(true);
+  });
+
   it("connects and writes once on a slow link", async () => {
     jest.useRealTimers();
     await redis.client.send(["RPUSH", KEY, 1]);
     const { proxy, connect } = await addConnection();
     proxy.setRoundTripTime(200);
-    const sender = (await connect()).getSender(0);
+    const sender = (await connect()).session.getSender(0);
     await pushListItem(sender, (await openKey(sender, KEY, "list")).content, "right", LARGE_VALUE);
     expect(await redis.client.send(["LLEN", KEY])).toBe(2);
   });
