@@ -166,12 +166,20 @@ describe("importSshPrivateKey", () => {
 describe("normalizeCertificateBundle", () => {
   const bundle = certificate + createSelfSignedCertificate(sec1Key);
 
-  it.each(PASTE_DISTORTIONS)("restores a bundle pasted with %s", (_, distortPem) => {
-    expect(normalizeCertificateBundle(distortPem(bundle))).toBe(bundle);
+  it.each(PASTE_DISTORTIONS)("restores a bundle pasted with %s", async (_, distortPem) => {
+    expect(await normalizeCertificateBundle(distortPem(bundle))).toBe(bundle);
   });
 
-  it("drops a private key that shares the file", () => {
-    expect(normalizeCertificateBundle(pkcs1Key + certificate)).toBe(certificate);
+  it("drops a private key that shares the file", async () => {
+    expect(await normalizeCertificateBundle(pkcs1Key + certificate)).toBe(certificate);
+  });
+
+  it("lets timers run between the certificates of a bundle", async () => {
+    let tickCount = 0;
+    const timer = setInterval(() => (tickCount += 1), 0);
+    await normalizeCertificateBundle(certificate.repeat(20));
+    clearInterval(timer);
+    expect(tickCount).toBeGreaterThanOrEqual(10);
   });
 
   it.each([
@@ -183,8 +191,8 @@ describe("normalizeCertificateBundle", () => {
       "malformedCertificate",
       certificate.replace(/\n.{64}/, ""),
     ],
-  ])("reports %s as %s", (_, code, text) => {
-    expect(() => normalizeCertificateBundle(text)).toThrow(expect.objectContaining({ code }));
+  ])("reports %s as %s", async (_, code, text) => {
+    await expect(normalizeCertificateBundle(text)).rejects.toMatchObject({ code });
   });
 });
 

@@ -6,6 +6,7 @@ import { toUint8Array } from "helpers/bytes";
 import { CredentialError } from "helpers/keys/CredentialError";
 import { type PemBlock, encodePem, extractPemBlocks } from "helpers/keys/pem";
 import { isPrivateKeyBlock } from "helpers/keys/pemPrivateKey";
+import { yieldToEventLoop } from "helpers/yieldToEventLoop";
 
 const CERTIFICATE_LABEL = "CERTIFICATE";
 
@@ -30,10 +31,17 @@ export const findCertificateBlocks = (text: string): [PemBlock, ...PemBlock[]] =
 
 /**
  * Returns the certificates in `text` as canonical PEM. Everything else is dropped, so a private key
- * in the same file never reaches unencrypted storage.
+ * in the same file never reaches unencrypted storage. A certificate takes about 10 ms to parse
+ * without a JIT, and a bundle can have hundreds, so the event loop runs between them.
  */
-export const normalizeCertificateBundle = (text: string): string => {
-  const blocks = findCertificateBlocks(text);
-  blocks.forEach(parseCertificate);
-  return blocks.map((block) => encodePem(CERTIFICATE_LABEL, block.content)).join("");
+export const normalizeCertificateBundle = async (text: string): Promise<string> => {
+  const certificates: string[] = [];
+  for (const block of findCertificateBlocks(text)) {
+    if (certificates.length > 0) {
+      await yieldToEventLoop();
+    }
+    parseCertificate(block);
+    certificates.push(encodePem(CERTIFICATE_LABEL, block.content));
+  }
+  return certificates.join("");
 };

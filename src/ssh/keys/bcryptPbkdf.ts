@@ -7,6 +7,7 @@ import { HASHSIZE, hash as computeBcryptHash } from "bcrypt-pbkdf";
 import { type ByteString, fromUint8Array, toUint8Array } from "helpers/bytes";
 import { CredentialError } from "helpers/keys/CredentialError";
 import type { WebCrypto } from "helpers/webCrypto";
+import { yieldToEventLoop } from "helpers/yieldToEventLoop";
 import { concatBytes, encodeUint32 } from "ssh/wire";
 
 export interface DerivationControls {
@@ -21,8 +22,6 @@ export interface BcryptParameters {
   roundCount: number;
   keyLength: number;
 }
-
-const yieldToEventLoop = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
 
 export const deriveBcryptKey = async (
   { subtle }: WebCrypto,
