@@ -1,5 +1,5 @@
 import net from "node:net";
-import { type AuthContext, Server } from "ssh2";
+import { type AuthContext, type AuthenticationType, Server } from "ssh2";
 
 import type { SshServer } from "dev/servers/opensshServer";
 import { LOOPBACK_HOST, listenOnLoopback } from "dev/servers/processes";
@@ -43,6 +43,26 @@ export const requireKeyThen =
   (method: "keyboard-interactive" | "password", secondFactor: LoginScript): LoginScript =>
   (context) =>
     context.method === "publickey" ? context.reject([method], true) : secondFactor(context);
+
+/** Returns a script for one login, in which the success of `firstFactor` is only partial. */
+export const requireInOrder = (
+  firstFactor: LoginScript,
+  secondMethod: AuthenticationType,
+  secondFactor: LoginScript,
+): LoginScript => {
+  let hasPassedFirstFactor = false;
+  return (context) => {
+    if (hasPassedFirstFactor) {
+      secondFactor(context);
+      return;
+    }
+    context.accept = () => {
+      hasPassedFirstFactor = true;
+      context.reject([secondMethod], true);
+    };
+    firstFactor(context);
+  };
+};
 
 export interface ScriptedSshServer extends SshServer {
   /** The method of each login request so far. */

@@ -8,6 +8,8 @@ import { startDropbearServer } from "dev/servers/dropbearServer";
 import { type SshServer, startOpensshServer } from "dev/servers/opensshServer";
 import { findFreePort } from "dev/servers/processes";
 import { SSH_KEY_FORMATS, type SshKeyType, generateSshKey } from "dev/servers/sshKeys";
+import { PASSWORD_CHALLENGE } from "ssh/auth/ChallengeResponder";
+import type { Challenge } from "ssh/auth/keyboardInteractive";
 import type { SshConnection } from "ssh/connection/SshConnection";
 import { type PublicKey, describeKey } from "ssh/keys/publicKey";
 import { CIPHER_ALGORITHMS, KEX_ALGORITHMS, MAC_ALGORITHMS } from "ssh/transport/algorithms";
@@ -149,6 +151,18 @@ describe("OpenSSH with a restricted configuration", () => {
     await expect(logIn(await startOpenssh([], ["RSA 1024"]), key)).rejects.toMatchObject({
       code: "weakHostKey",
       details: { bitCount: 1024 },
+    });
+  });
+
+  it("asks for the password that the server requires before the key", async () => {
+    const server = await startOpenssh([
+      "PasswordAuthentication yes",
+      "AuthenticationMethods password,publickey",
+    ]);
+    const answerChallenge = (challenge: Challenge) =>
+      Promise.reject(Object.assign(new Error("declined"), { challenge }));
+    await expect(logIn(server, key, { answerChallenge })).rejects.toMatchObject({
+      challenge: PASSWORD_CHALLENGE,
     });
   });
 

@@ -7,6 +7,7 @@ import {
   ONE_TIME_CODE,
   SSH_PASSWORD,
   requireAnswers,
+  requireInOrder,
   requireKeyThen,
   requirePassword,
   startScriptedSshServer,
@@ -52,8 +53,58 @@ describe("a saved password", () => {
     expect((await loggingIn).state).toBe("connected");
   });
 
-  it("is not given as a one-time password", async () => {
-    const loggingIn = logIn(requireAnswers(["One-time password: ", ONE_TIME_CODE]), SSH_PASSWORD);
+  it.each(["One-time password: ", "TOTP password: ", "Password & verification code: "])(
+    "is not sent to the prompt %j",
+    async (prompt) => {
+      const loggingIn = logIn(requireAnswers([prompt, ONE_TIME_CODE]), SSH_PASSWORD);
+      (await waitForPrompt("challenge")).submit([ONE_TIME_CODE]);
+      expect((await loggingIn).state).toBe("connected");
+    },
+  );
+
+  it("answers a password prompt whatever the host's name is", async () => {
+    const script = requireAnswers(["Password for deploy@new-codebase: ", SSH_PASSWORD]);
+    expect((await logIn(script, SSH_PASSWORD)).state).toBe("connected");
+  });
+
+  it("is not sent to a server that accepts only keys", async () => {
+    const requestedMethods: string[] = [];
+    await logIn((request) => {
+      requestedMethods.push(request.method);
+      request.reject(["publickey"]);
+    }, SSH_PASSWORD);
+    expect(requestedMethods).toEqual(["none"]);
+  });
+
+  it("is sent only once when it is wrong and the server has both methods", async () => {
+    const answers: string[] = [];
+    await logIn((request) => {
+      const rejectAnswers = (...received: string[]) => {
+        answers.push(...received);
+        request.reject(["password", "keyboard-interactive"]);
+      };
+      if (request.method === "keyboard-interactive") {
+        request.prompt([{ prompt: "Password: ", echo: false }], (all) => rejectAnswers(...all));
+      } else if (request.method === "password") {
+        rejectAnswers(request.password);
+      } else {
+        rejectAnswers();
+      }
+    }, "wrong");
+    expect(answers).toEqual(["wrong"]);
+  });
+
+  it("uses the password method when keyboard-interactive fails without a prompt", async () => {
+    const script: LoginScript = (request) =>
+      request.method === "password"
+        ? requirePassword(request)
+        : request.reject(["password", "keyboard-interactive"]);
+    expect((await logIn(script, SSH_PASSWORD)).state).toBe("connected");
+  });
+
+  it("is used after a code that the server requires first", async () => {
+    const script = requireInOrder(requireAnswers(CODE_ROUND), "password", requirePassword);
+    const loggingIn = logIn(script, SSH_PASSWORD);
     (await waitForPrompt("challenge")).submit([ONE_TIME_CODE]);
     expect((await loggingIn).state).toBe("connected");
   });
@@ -62,7 +113,7 @@ describe("a saved password", () => {
     const requireChange: LoginScript = (request) =>
       request.method === "password"
         ? request.requestChange("Expired", () => undefined)
-        : request.reject();
+        : request.reject(["password"]);
     expect((await logIn(requireChange, SSH_PASSWORD)).error).toMatchObject({
       code: "passwordExpired",
     });
@@ -109,6 +160,26 @@ it("asks for a password that the server requires after the key", async () => {
   const loggingIn = logIn(requireKeyThen("password", requirePassword));
   (await waitForPrompt("challenge")).submit([SSH_PASSWORD]);
   expect((await loggingIn).state).toBe("connected");
+});
+
+describe.each([
+  ["a code", requireAnswers(CODE_ROUND), ONE_TIME_CODE],
+  ["a password", requirePassword, SSH_PASSWORD],
+])("%s before the key", (_, firstFactor, answer) => {
+  it("is asked for, and the key then completes the login", async () => {
+    const acceptKey: LoginScript = (request) =>
+      request.method === "publickey" ? request.accept() : request.reject(["publickey"]);
+    const loggingIn = logIn(requireInOrder(firstFactor, "publickey", acceptKey));
+    (await waitForPrompt("challenge")).submit([answer]);
+    expect((await loggingIn).state).toBe("connected");
+  });
+
+  it("does not hide that the key is then refused", async () => {
+    const rejectKey: LoginScript = (request) => request.reject(["publickey"]);
+    const loggingIn = logIn(requireInOrder(firstFactor, "publickey", rejectKey));
+    (await waitForPrompt("challenge")).submit([answer]);
+    expect((await loggingIn).error).toMatchObject({ code: "keyRejected" });
+  });
 });
 
 it("escapes control characters in a prompt", async () => {

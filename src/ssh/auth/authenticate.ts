@@ -1,17 +1,17 @@
-/** The order of authentication methods, and partial success (RFC 4252 section 5.1). */
+/** The order of authentication methods, and partial success (RFC 4252 sections 5.1 and 5.2). */
 import { asBytes } from "helpers/bytes";
 import { toDisplayText } from "helpers/displayText";
 import type { WebCrypto } from "helpers/webCrypto";
-import { SshError, type SshErrorCode } from "ssh/SshError";
+import { SshError } from "ssh/SshError";
+import { ChallengeResponder, PASSWORD_CHALLENGE } from "ssh/auth/ChallengeResponder";
 import {
-  type Challenge,
   type ChallengeHandler,
   KEYBOARD_INTERACTIVE_METHOD,
   runKeyboardInteractive,
 } from "ssh/auth/keyboardInteractive";
 import { PASSWORD_METHOD, sendPassword } from "ssh/auth/password";
 import { PUBLIC_KEY_METHOD, sendSignature } from "ssh/auth/publicKeyAuth";
-import type { AuthContext, AuthResult } from "ssh/auth/userauth";
+import { type AuthContext, type AuthResult, requestMethods } from "ssh/auth/userauth";
 import type { SshPrivateKey } from "ssh/keys/importSshPrivateKey";
 import { MessageType, encodeMessage } from "ssh/messages";
 import type { SshTransport } from "ssh/transport/SshTransport";
@@ -27,99 +27,95 @@ export interface LoginOptions {
   answerChallenge: ChallengeHandler;
 }
 
-type LoginContext = AuthContext & LoginOptions;
+interface LoginContext extends AuthContext {
+  crypto: WebCrypto;
+  responder: ChallengeResponder;
+}
 
-const PASSWORD_PROMPT = /passw/i;
-const OTHER_PASSWORD_PROMPT = /one.time|\botp\b|\bnew\b/i;
-const PASSWORD_CHALLENGE: Challenge = {
-  name: "",
-  instruction: "",
-  prompts: [{ text: "", isSecret: true }],
-};
 const MAX_METHODS_LENGTH = 200;
-
-const isPasswordChallenge = ({ prompts }: Challenge): boolean =>
-  prompts.length === 1 &&
-  prompts.every(
-    ({ text, isSecret }) =>
-      isSecret && PASSWORD_PROMPT.test(text) && !OTHER_PASSWORD_PROMPT.test(text),
-  );
 
 const createUnsupportedMethodError = (methodNames: string[]): SshError => {
   const methods = toDisplayText(asBytes(methodNames.join(", ")), MAX_METHODS_LENGTH);
   return new SshError("unsupportedLoginMethod", `server accepts only ${methods}`, { methods });
 };
 
-/** Throws unless `result` is progress. `code` applies when the server does accept `method`. */
-const requireProgress = (
-  result: AuthResult,
-  user: string,
-  method: string,
-  code: SshErrorCode,
-): AuthResult => {
-  if (result.outcome !== "failure") {
-    return result;
-  }
-  throw result.methods.includes(method)
-    ? new SshError(code, `server refused ${method} authentication`, { user })
-    : createUnsupportedMethodError(result.methods);
-};
+/**
+ * Completes one factor through keyboard-interactive or the password method, or throws. A rejected
+ * answer is not repeated through the other method, because servers lock accounts after a few.
+ */
+const runChallengeMethod = async (
+  context: LoginContext,
+  methods: string[],
+): Promise<AuthResult> => {
+  const { user, responder } = context;
+  const previousAnswerCount = responder.answerSources.length;
+  const getAnswerSources = () => responder.answerSources.slice(previousAnswerCount);
 
-const logInWithPassword = async (context: LoginContext, password: string): Promise<AuthResult> => {
-  const result = await sendPassword(context, password);
-  if (result.outcome !== "failure" || !result.methods.includes(KEYBOARD_INTERACTIVE_METHOD)) {
-    return requireProgress(result, context.user, PASSWORD_METHOD, "passwordRejected");
-  }
-
-  let hasSentPassword = false;
-  let failureCode: SshErrorCode = "passwordRejected";
-  const interactiveResult = await runKeyboardInteractive(context, (challenge) => {
-    if (!hasSentPassword && isPasswordChallenge(challenge)) {
-      hasSentPassword = true;
-      return Promise.resolve([password]);
-    }
-    failureCode = "answerRejected";
-    return context.answerChallenge(challenge);
-  });
-  return requireProgress(interactiveResult, context.user, KEYBOARD_INTERACTIVE_METHOD, failureCode);
-};
-
-const logInWithCredential = async (context: LoginContext): Promise<AuthResult> => {
-  const { crypto, credential, user } = context;
-  if ("password" in credential) {
-    return logInWithPassword(context, credential.password);
-  }
-  const result = await sendSignature(crypto, context, credential.privateKey);
-  return requireProgress(result, user, PUBLIC_KEY_METHOD, "keyRejected");
-};
-
-const askForNextFactor = async (context: LoginContext, methods: string[]): Promise<AuthResult> => {
-  const { user, answerChallenge } = context;
+  let result: AuthResult = { outcome: "failure", methods };
   if (methods.includes(KEYBOARD_INTERACTIVE_METHOD)) {
-    const result = await runKeyboardInteractive(context, answerChallenge);
-    return requireProgress(result, user, KEYBOARD_INTERACTIVE_METHOD, "answerRejected");
-  }
-  if (methods.includes(PASSWORD_METHOD)) {
-    const [password = ""] = await answerChallenge(PASSWORD_CHALLENGE);
-    return requireProgress(
-      await sendPassword(context, password),
-      user,
-      PASSWORD_METHOD,
-      "answerRejected",
+    result = await runKeyboardInteractive(context, (challenge) =>
+      responder.answerChallenge(challenge),
     );
   }
-  throw createUnsupportedMethodError(methods);
+  // OpenSSH without PAM lists keyboard-interactive, and fails it without a challenge.
+  const isUnanswered = result.outcome === "failure" && getAnswerSources().length === 0;
+  if (isUnanswered) {
+    if (!result.methods.includes(PASSWORD_METHOD)) {
+      throw createUnsupportedMethodError(result.methods);
+    }
+    const [password = ""] = await responder.answerChallenge(PASSWORD_CHALLENGE);
+    result = await sendPassword(context, password);
+  }
+
+  if (result.outcome === "failure") {
+    const code = getAnswerSources().includes("user") ? "answerRejected" : "passwordRejected";
+    throw new SshError(code, "server refused the answer to its challenge", { user });
+  }
+  return result;
 };
 
-/** Logs in. The first request follows the service request at once, which saves two round trips. */
+/** Resolves once the server has accepted `privateKey`, or has completed the login without it. */
+const logInWithKey = async (
+  context: LoginContext,
+  privateKey: SshPrivateKey,
+): Promise<AuthResult> => {
+  const { crypto, user } = context;
+  for (;;) {
+    let result = await sendSignature(crypto, context, privateKey);
+    if (result.outcome !== "failure") {
+      return result;
+    }
+    if (result.methods.includes(PUBLIC_KEY_METHOD)) {
+      throw new SshError("keyRejected", "server refused the key", { user });
+    }
+    // The server requires other factors before it lists the public key method.
+    while (!result.methods.includes(PUBLIC_KEY_METHOD)) {
+      result = await runChallengeMethod(context, result.methods);
+      if (result.outcome === "success") {
+        return result;
+      }
+    }
+  }
+};
+
+/**
+ * Logs in. The first request follows the service request at once, which saves a round trip. A
+ * signature reveals nothing, so it is sent first; a password waits until the server asks for one.
+ */
 export const authenticate = async (
   transport: SshTransport,
-  options: LoginOptions,
+  { crypto, user, credential, answerChallenge }: LoginOptions,
 ): Promise<void> => {
-  const context = { ...options, transport };
+  const savedPassword = "password" in credential ? credential.password : undefined;
+  const responder = new ChallengeResponder(savedPassword, answerChallenge);
+  const context = { transport, user, crypto, responder };
+
   transport.send(encodeMessage(MessageType.SERVICE_REQUEST, encodeText("ssh-userauth")));
-  let result = await logInWithCredential(context);
-  while (result.outcome === "partial") {
-    result = await askForNextFactor(context, result.methods);
+  let result =
+    "privateKey" in credential
+      ? await logInWithKey(context, credential.privateKey)
+      : await requestMethods(context);
+  while (result.outcome !== "success") {
+    result = await runChallengeMethod(context, result.methods);
   }
 };

@@ -55,3 +55,9 @@ export const parseAuthResult = (message: Message): AuthResult => {
   const methods = message.fields.readNameList();
   return { outcome: message.fields.readBoolean() ? "partial" : "failure", methods };
 };
+
+/** Sends the "none" request (section 5.2), whose failure lists the methods that the server accepts. */
+export const requestMethods = async ({ transport, user }: AuthContext): Promise<AuthResult> => {
+  transport.send(encodeAuthRequest(user, "none"));
+  return parseAuthResult(await receiveAuthReply(transport));
+};
