@@ -30,8 +30,11 @@ export interface SshPromptState extends SshPrompter {
 
 export type SshPromptStore = StoreApi<SshPromptState>;
 
-const isAboutSameKey = (left: HostKeyQuestion, right: HostKeyQuestion): boolean =>
-  isSameAddress(left, right) && left.presentedKey.fingerprint === right.presentedKey.fingerprint;
+/** The trusted keys must match too, so that accepting a first-use prompt never skips a warning. */
+const isSameQuestion = (left: HostKeyQuestion, right: HostKeyQuestion): boolean =>
+  isSameAddress(left, right) &&
+  left.presentedKey.fingerprint === right.presentedKey.fingerprint &&
+  left.trustedHost?.fingerprint === right.trustedHost?.fingerprint;
 
 export const createSshPromptStore = (): SshPromptStore =>
   createStore<SshPromptState>((set, get) => {
@@ -64,7 +67,7 @@ export const createSshPromptStore = (): SshPromptStore =>
     const acceptDuplicate = (question: HostKeyQuestion): void =>
       get()
         .prompts.filter((prompt) => prompt.kind === "hostKey")
-        .find((prompt) => isAboutSameKey(prompt.question, question))
+        .find((prompt) => isSameQuestion(prompt.question, question))
         ?.accept();
 
     return {
@@ -75,8 +78,11 @@ export const createSshPromptStore = (): SshPromptStore =>
           kind: "hostKey",
           question,
           accept: () => {
-            settle(true);
-            acceptDuplicate(question);
+            // A sheet stays tappable while it closes, also after its prompt was declined.
+            if (get().prompts.some(({ id }) => id === base.id)) {
+              settle(true);
+              acceptDuplicate(question);
+            }
           },
         }));
         return isAccepted ?? false;
