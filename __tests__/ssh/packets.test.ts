@@ -152,6 +152,15 @@ it("stops buffering a stream that nothing reads", async () => {
   await expect(reader.read(1)).rejects.toMatchObject({ code: "protocolError" });
 });
 
+it("reads the largest packet when each byte arrives in its own chunk", async () => {
+  const { stream, emitData } = createByteStream({ write: () => undefined, close: () => undefined });
+  const reading = new StreamReader(stream).read(MAX_PACKET_LENGTH);
+  for (let byteCount = 0; byteCount < MAX_PACKET_LENGTH; byteCount += 1) {
+    emitData(asBytes("x"));
+  }
+  expect(await reading).toHaveLength(MAX_PACKET_LENGTH);
+});
+
 it("carries a counter across bytes and wraps it at its width", () => {
   const counter = Uint8Array.of(0xff, 0xff, 0xfe);
   incrementCounter(counter, 0x103);

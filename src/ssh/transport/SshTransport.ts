@@ -30,6 +30,8 @@ export interface RekeyLimits {
 
 /** The recommendation of section 9. */
 const DEFAULT_REKEY_LIMITS: RekeyLimits = { byteCount: 1024 * MEGABYTE, durationMs: 60 * 60_000 };
+/** Bounds the replies that accumulate while a server sends requests and ignores KEXINIT. */
+export const MAX_HELD_PAYLOAD_COUNT = 10_000;
 const IGNORED_TYPES: readonly number[] = [
   MessageType.IGNORE,
   MessageType.DEBUG,
@@ -81,11 +83,15 @@ export class SshTransport {
   }
 
   send(payload: ByteString): void {
-    if (this.pendingExchange) {
-      this.pendingExchange.heldPayloads.push(payload);
-    } else {
+    const heldPayloads = this.pendingExchange?.heldPayloads;
+    if (!heldPayloads) {
       this.keyUsage.byteCount += payload.length;
       this.packets.write(payload);
+    } else if (heldPayloads.length < MAX_HELD_PAYLOAD_COUNT) {
+      heldPayloads.push(payload);
+    } else {
+      const message = `heldPayloads exceeds MAX_HELD_PAYLOAD_COUNT ${MAX_HELD_PAYLOAD_COUNT}`;
+      this.close(createProtocolError(message));
     }
   }
 

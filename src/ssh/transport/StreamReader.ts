@@ -1,8 +1,8 @@
 import { MEGABYTE } from "config/limits";
 import type { ByteStream } from "helpers/byteStream";
-import type { ByteString } from "helpers/bytes";
+import { type ByteString, EMPTY_BYTES, asBytes } from "helpers/bytes";
 import { SshError, createProtocolError } from "ssh/SshError";
-import { concatBytes, sliceBytes } from "ssh/wire";
+import { sliceBytes } from "ssh/wire";
 
 /** Channel windows keep a conforming server far below this, also while the user is deciding. */
 export const MAX_BUFFERED_LENGTH = 32 * MEGABYTE;
@@ -61,20 +61,18 @@ export class StreamReader {
   private takeBytes(length: number): ByteString {
     const parts: ByteString[] = [];
     let missingLength = length;
-    for (
-      let chunk = this.chunks[0];
-      chunk !== undefined && missingLength > 0;
-      chunk = this.chunks[0]
-    ) {
-      parts.push(sliceBytes(chunk, 0, missingLength));
-      if (chunk.length > missingLength) {
-        this.chunks[0] = sliceBytes(chunk, missingLength);
-      } else {
-        this.chunks.shift();
+    let remainder = EMPTY_BYTES;
+    for (const chunk of this.chunks) {
+      if (missingLength <= 0) {
+        break;
       }
+      parts.push(sliceBytes(chunk, 0, missingLength));
+      remainder = sliceBytes(chunk, missingLength);
       missingLength -= chunk.length;
     }
+    this.chunks.splice(0, parts.length, ...(remainder ? [remainder] : []));
     this.bufferedLength -= length;
-    return concatBytes(...parts);
+    // `parts` can exceed the engine's limit on arguments, so it is not spread into `concatBytes`.
+    return asBytes(parts.join(""));
   }
 }
