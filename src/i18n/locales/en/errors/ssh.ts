@@ -138,7 +138,8 @@ const ssh: ErrorTexts<SshErrorCode> = {
   },
   answerRejected: {
     title: "SSH verification failed",
-    message: "The server didn’t accept your answer. Connect again with a new code.",
+    message:
+      "The server didn’t accept your answer. Connect again to enter the password or a new code.",
   },
   loginCancelled: {
     title: "SSH login cancelled",
