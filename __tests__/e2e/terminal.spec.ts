@@ -200,6 +200,19 @@ test("typographic quotes are replaced on request", async ({ app, server, redis }
   expect(await redis.send(["DBSIZE"])).toBe(0);
 });
 
+test("an entry from another DB offers to run in the current DB by name", async ({
+  app,
+  server,
+}) => {
+  await app.connect(server);
+  await app.openTab("Terminal");
+  await runCommands(app, "DEL a", "SELECT 3");
+
+  await app.getText("DEL a").click();
+
+  await expect(app.getButton("Run in DB 3")).toBeVisible();
+});
+
 test("a reply of 100,000 items expands without rendering all of it", async ({
   app,
   server,

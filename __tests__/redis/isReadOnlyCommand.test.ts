@@ -8,6 +8,7 @@ describe("isReadOnlyCommand", () => {
     ...["GET k", "scan 0", "TYPE k", "PTTL k", "DBSIZE", "EVAL_RO s 0", "XREAD STREAMS s 0"],
     ...["PING", "INFO", "SELECT 1", "SLOWLOG GET", "CLIENT LIST", "config get *", "ACL LOG 5"],
     ...["MEMORY USAGE k", "COMMAND DOCS", "XINFO STREAM s", "OBJECT HELP"],
+    ...["JSON.GET k", "FT.SEARCH i q", "TS.RANGE k - +", "CLUSTERSCAN 0"],
     ...["SUBSCRIBE c", "PSUBSCRIBE c", "UNSUBSCRIBE c", "PUNSUBSCRIBE c"],
   ])("accepts %s", (line) => {
     expect(isReadOnlyLine(line)).toBe(true);

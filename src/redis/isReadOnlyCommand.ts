@@ -9,8 +9,18 @@ const DIAGNOSTIC_COMMANDS = [
   "subscribe psubscribe unsubscribe punsubscribe",
 ].flatMap((names) => names.split(" "));
 
+/** Read commands of Valkey, of Redis 6.2 and of the Redis modules that `commandNames` lacks. */
+const UNLISTED_READ_COMMANDS = [
+  "clusterscan stralgo",
+  "json.arrlen json.get json.mget json.objkeys json.objlen json.strlen json.type",
+  "ft._list ft.info ft.search",
+  "ts.get ts.info ts.mget ts.mrange ts.mrevrange ts.range ts.revrange",
+  "bf.exists bf.info bf.mexists",
+].flatMap((names) => names.split(" "));
+
 const READ_ONLY_COMMANDS = new Set([
   ...commandNames.filter((name) => hasFlag(name, "readonly")),
+  ...UNLISTED_READ_COMMANDS,
   ...DIAGNOSTIC_COMMANDS,
 ]);
 

@@ -14,8 +14,12 @@ export interface HistoryStore {
   getEntries: (connectionId: string) => RecordStore<HistoryEntry[]>;
   addEntry: (entry: Omit<HistoryEntry, "id" | "executedAt">) => Promise<void>;
   removeEntry: (entry: HistoryEntry) => Promise<void>;
+  /** Removes the record, so it also clears one that cannot be read. */
   clearEntries: (connectionId: string) => Promise<void>;
 }
+
+const isHistoryKey = (storageKey: string, connectionId: string): boolean =>
+  storageKey.startsWith(getHistoryRecord(connectionId).name);
 
 export const createHistoryStore = ({ adapters, records, settings }: AppContext): HistoryStore => {
   const entryStores = new Map<string, RecordStore<HistoryEntry[]>>();
@@ -36,7 +40,7 @@ export const createHistoryStore = ({ adapters, records, settings }: AppContext):
   const trimEveryHistory = async (historyLimit: number): Promise<void> => {
     const updates = (await adapters.storage.listKeys()).map(async (key) => {
       const connectionId = getOwnerId(key);
-      if (connectionId && key.startsWith(getHistoryRecord(connectionId).name)) {
+      if (connectionId && isHistoryKey(key, connectionId)) {
         await updateEntries(connectionId, (entries) => trimHistory(entries, historyLimit));
       }
     });
@@ -62,6 +66,9 @@ export const createHistoryStore = ({ adapters, records, settings }: AppContext):
     },
     removeEntry: ({ connectionId, id }) =>
       updateEntries(connectionId, (entries) => entries.filter((entry) => entry.id !== id)),
-    clearEntries: (connectionId) => updateEntries(connectionId, () => []),
+    clearEntries: async (connectionId) => {
+      await records.remove((key) => isHistoryKey(key, connectionId));
+      await getEntries(connectionId).getState().load();
+    },
   };
 };

@@ -30,6 +30,8 @@ export interface RunnerState {
   entries: readonly ScrollbackEntry[];
   connectionState: ConnectionState;
   confirmation: Confirmation | undefined;
+  /** The lines of a multi-line draft, while the user reviews them. */
+  previewLines: readonly CommandLine[] | undefined;
   isRunning: boolean;
 }
 
@@ -134,7 +136,7 @@ export class TerminalRunner {
       return false;
     }
 
-    const id = this.addEntry({ commandText });
+    const id = this.addEntry({ commandText, databaseIndex });
     const startTime = Date.now();
     let isOk: boolean;
     let durationMs: number;
@@ -178,10 +180,11 @@ export class TerminalRunner {
     });
   }
 
-  /** Keeps the remaining lines from running in a state that the user did not expect. */
+  /** Keeps remaining and previewed lines from running in a state that the user did not expect. */
   private interrupt(): void {
     this.isInterrupted = true;
     this.store.getState().confirmation?.answer(false);
+    this.store.setState({ previewLines: undefined });
   }
 
   private addEntry(fields: Omit<ScrollbackEntry, "id">): number {

@@ -4,7 +4,7 @@ import { hasErrorCode } from "helpers/AppError";
 import type { ByteString } from "helpers/bytes";
 import { type CommandDocs, fetchCommandDocs } from "redis/cli/commandDocs";
 import { type Draft, findEditEnd } from "redis/cli/draft";
-import { type CommandLine, type InputError, parseInput } from "redis/cli/parseInput";
+import { type CommandLine, type InputError, parseInput, sliceFromLine } from "redis/cli/parseInput";
 import { expectInteger } from "redis/reply";
 import { INITIAL_CONNECTION_STATE } from "services/terminal/connectionState";
 import { type ScrollbackEntry, formatTranscript } from "services/terminal/scrollback";
@@ -15,8 +15,6 @@ export interface TerminalState extends RunnerState {
   draft: Draft;
   /** Why the draft was not run. The next edit clears it. */
   inputError: InputError | undefined;
-  /** The lines of a multi-line draft, while the user reviews them. */
-  previewLines: readonly CommandLine[] | undefined;
   docs: CommandDocs | undefined;
   getLoadedKeyNames: () => readonly ByteString[];
 
@@ -59,14 +57,16 @@ export const createTerminalStore = (
     let recall: { historyIndex: number; typedText: string } | undefined;
     let hasRequestedDocs = false;
 
-    /** Empties the input while `lines` run, and then puts back those that did not. */
+    /** Empties the input while `lines` run, then puts the rest before any text typed since. */
     const runDraft = async (lines: readonly CommandLine[]): Promise<void> => {
       const { draft, setDraft } = get();
       setDraft("");
-      const skippedLines = await runner.runLines(lines);
-      if (skippedLines.length > 0 && get().draft.text === "") {
-        const skippedText = skippedLines.map((line) => line.text).join("\n");
-        setDraft(skippedLines.length === lines.length ? draft.text : skippedText);
+      const [firstSkippedLine] = await runner.runLines(lines);
+      if (firstSkippedLine) {
+        // `line.text` would lose each secret and the arguments after it.
+        const skippedText = sliceFromLine(draft.text, firstSkippedLine.lineNumber);
+        const typedText = get().draft.text;
+        setDraft(typedText === "" ? skippedText : `${skippedText}\n${typedText}`);
       }
     };
 

@@ -2,6 +2,7 @@ import { setUpRedisServer } from "__tests__/support/redisServer";
 import { type TerminalDriver, parseCommand, setUpTerminalApp } from "__tests__/support/terminal";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { MAX_VALUE_LENGTH, MEGABYTE } from "config/limits";
+import { REDIS_PASSWORD } from "dev/testLogins";
 import { getSuggestions } from "redis/cli/suggest";
 import { fetchInfo } from "redis/serverInfo";
 import { MAX_SCROLLBACK_LENGTH } from "services/terminal/scrollback";
@@ -118,6 +119,37 @@ describe("several lines", () => {
       "linesSkipped",
     ]);
     expect(terminal.getState().draft.text).toBe("SET b 1\nSET c 1");
+  });
+
+  it("returns a skipped line with its secret and the arguments after it", async () => {
+    const skippedLine = `ACL SETUSER app >${REDIS_PASSWORD} ~app:*`;
+    await terminal.run(`PING\r\n\r\nINCR\r\n${skippedLine}`);
+
+    expect(terminal.getState().draft.text).toBe(skippedLine);
+  });
+
+  it("keeps both the skipped lines and the text typed during the run", async () => {
+    terminal.getState().setDraft("INCR\nSET a 1");
+    await terminal.getState().submitDraft();
+    const finished = terminal.getState().runPreview();
+
+    terminal.getState().setDraft("GET a");
+    await finished;
+
+    expect(terminal.getState().draft.text).toBe("SET a 1\nGET a");
+  });
+
+  it("runs no previewed line outside a transaction that was discarded meanwhile", async () => {
+    const clientId = (await terminal.run("CLIENT ID"))?.replace("(integer) ", "");
+    await terminal.run("MULTI");
+    terminal.getState().setDraft("SET a 1\nEXEC");
+    await terminal.getState().submitDraft();
+
+    await sendLine(`CLIENT KILL ID ${clientId}`);
+    await waitUntil(() => terminal.getOutcomes().includes("transactionDiscarded"));
+    await terminal.getState().runPreview();
+
+    expect(await sendLine("DBSIZE")).toBe(0);
   });
 
   it("sends no later line to a DB that the header selected meanwhile", async () => {

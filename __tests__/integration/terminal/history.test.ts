@@ -1,5 +1,10 @@
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { type TerminalDriver, parseCommand, setUpTerminalApp } from "__tests__/support/terminal";
+import {
+  type TerminalDriver,
+  createTerminalDriver,
+  parseCommand,
+  setUpTerminalApp,
+} from "__tests__/support/terminal";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { startHeadlessApp } from "dev/headlessApp";
 import { REDIS_PASSWORD } from "dev/testLogins";
@@ -77,6 +82,17 @@ describe("history", () => {
     expect(getStoredText()).not.toContain("history.v1");
   });
 
+  it("saves commands again after a damaged record is cleared", async () => {
+    const { id } = await context.app.addConnection(redis.server);
+    context.app.device.storage.entries.set(`conn.${id}.history.v1`, "{");
+    terminal = createTerminalDriver(await context.app.connect(id));
+
+    await terminal.history.clearEntries(id);
+    await runAndStore("PING");
+
+    expect(getHistoryCommands()).toEqual(["PING"]);
+  });
+
   it("reports a storage failure once, and commands still run", async () => {
     context.app.device.storage.isFailing = true;
     await runAndStore("ECHO 1");
@@ -103,6 +119,14 @@ describe("secrets", () => {
     "CONFIG SET requirepass SECRET\nCONFIG GET requirepass",
     "MULTI\nCONFIG SET requirepass SECRET\nCONFIG GET *pass\nACL SETUSER v <SECRET\nEXEC",
     "MIGRATE 127.0.0.1 PORT missing 0 10 AUTH SECRET",
+    "ATUH SECRET",
+    "HELLO 2 u SECRET",
+    'ACL SETUSER u "on >SECRET ~*"',
+    "ACL SETUSER u\u00a0>SECRET",
+    "CONFIG SET requirepass=SECRET",
+    "CONFIG\u00a0SET\u00a0requirepass\u00a0SECRET",
+    "CONFIG SET requirepass\u00a0SECRET",
+    "ACL SETUSER u “>SECRET x”",
     "CONFGI SET requirepass SECRET",
     'PING\nAUTH "SECRET',
   ])("keeps the secret of %j out of the history, the scrollback and the export", async (input) => {

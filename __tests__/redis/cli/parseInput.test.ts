@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { encodeUtf8, fromUint8Array } from "helpers/bytes";
-import { parseInput, straightenInput } from "redis/cli/parseInput";
+import { correctInput, parseInput } from "redis/cli/parseInput";
 import { quoteArgument } from "redis/cli/quote";
 
 const parseCommands = (input: string) => {
@@ -31,6 +31,12 @@ describe("parseInput", () => {
     ["SET k ‘a b’", "typographicQuotes"],
     ['SET k "a b”', "typographicQuotes"],
     ["SET k „a b“", "typographicQuotes"],
+    ["SET\u00a0k v", "unicodeSpace"],
+    ["DEL k\u200b", "unicodeSpace"],
+    ["SET k –1", "longDash"],
+    ["127.0.0.1:6379[3]> FLUSHDB", "prompt"],
+    ["redis-cli PING", "prompt"],
+    ["$ redis-cli -n 3 FLUSHDB", "cliOptions"],
   ])("rejects %s", (line, code) => {
     expect(parseCommands(line)).toEqual({ code, lineNumber: 1 });
   });
@@ -39,6 +45,24 @@ describe("parseInput", () => {
     expect(parseCommands('RPUSH l it’s "say “hi” now"')).toEqual([
       ["RPUSH", "l", encodeUtf8("it’s"), encodeUtf8("say “hi” now")],
     ]);
+  });
+
+  it.each(['"a\u00a0b"', '"–1"', "a\u00a0b", "a–b", "redis-cli", ">"])(
+    "accepts the value %j",
+    (value) => {
+      expect(parseInput(`SET k ${value}`).error).toBeUndefined();
+    },
+  );
+
+  // With a regular expression that backtracks, the next two inputs take hours.
+  it("rejects an unclosed quote with many backslashes", () => {
+    const line = `SET k "it’s ${String.raw`a\\`.repeat(60)}`;
+    expect(parseCommands(line)).toEqual({ code: "unclosedQuote", lineNumber: 1 });
+  });
+
+  it("rejects 1 MB of JSON that is not quoted", () => {
+    const line = `SET k {${'"name": "it’s", '.repeat(65_000)}`;
+    expect(parseCommands(line)).toEqual({ code: "textAfterQuote", lineNumber: 1 });
   });
 
   it("returns one command for each line that is not blank", () => {
@@ -59,14 +83,29 @@ describe("parseInput", () => {
   });
 });
 
-describe("straightenInput", () => {
+describe("correctInput", () => {
   it("replaces only the quotes that delimit an argument", () => {
-    expect(straightenInput("SET “a b” ‘it’s’\nECHO “c”")).toBe(`SET "a b" 'it’s'\nECHO "c"`);
+    expect(correctInput("SET “a b” ‘it’s’\nECHO “c”")).toBe(`SET "a b" 'it’s'\nECHO "c"`);
+  });
+
+  it.each([
+    ['\ufeffSET\u00a0k\u202f"a\u00a0b"', 'SET k "a\u00a0b"'],
+    ["ZCOUNT z −inf (–1", "ZCOUNT z -inf (-1"],
+    ["XRANGE s — +", "XRANGE s - +"],
+    ["127.0.0.1:6379> MULTI\r\n127.0.0.1:6379(TX)> EXEC", "MULTI\nEXEC"],
+    ["redis>\u00a0LRANGE l 0\u00a0–1", "LRANGE l 0 -1"],
+    ["> PING", "PING"],
+    ["$ redis-cli PING", "PING"],
+    ["redis-cli -n 3 FLUSHDB", "redis-cli -n 3 FLUSHDB"],
+  ])("turns %j into %j", (input, expectedInput) => {
+    expect(correctInput(input)).toBe(expectedInput);
   });
 });
 
 describe("quoteArgument", () => {
-  const specialText = fc.string({ unit: fc.constantFrom(..."“”„‘’\"'\\ \n\u00a0\u202eax4") });
+  const specialText = fc.string({
+    unit: fc.constantFrom(..."“”„‘’\"'\\ \n\u00a0\u202e\u200b–(>ax4"),
+  });
   const anyBytes = fc.oneof(
     fc.uint8Array().map(fromUint8Array),
     fc.string({ unit: "binary" }).map(encodeUtf8),

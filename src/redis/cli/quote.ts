@@ -11,7 +11,8 @@ const NAMED_ESCAPES: Record<string, string> = {
   "\x07": "\\a",
 };
 
-const NEEDS_QUOTES = /^$|[\s"'\\“”„‘’‚]/;
+/** Includes what `findCorrection` would report outside quotes. */
+const NEEDS_QUOTES = /^$|[\s"'\\“”„‘’‚–—−>]/;
 
 /**
  * Returns the text between the quotes of a string as redis-cli prints it, except that valid UTF-8

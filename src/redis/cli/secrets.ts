@@ -1,7 +1,7 @@
 import { exists } from "@ioredis/commands";
 
 import { type ByteString, asBytes } from "helpers/bytes";
-import { straightenQuotes, tokenizeLine } from "redis/cli/tokenize";
+import { tokenizeLine } from "redis/cli/tokenize";
 import { getSubcommandName, toKeyword } from "redis/commandName";
 import { ReplyError } from "redis/errors";
 import type { Reply } from "redis/reply";
@@ -10,39 +10,56 @@ export const SECRET_MASK = "****";
 
 /** Configuration parameters such as requirepass, masterauth, tls-key-file-pass and auth-pass. */
 const SECRET_PARAMETER = /(pass|password|auth|secret)$/;
-const ACL_PASSWORD_RULE = /^[<>#!]|^\*{4}$/;
+/** A rule such as `>password`, also when the user quoted it together with other rules. */
+const ACL_PASSWORD_RULE = /[<>]|(^|[\s(])[#!]|^\*{4}$/;
 const AUTH_OPTION = /^auth2?$/;
+/** AUTH, also with a letter missing, doubled or out of order. */
+const AUTH_SPELLING = /^[auth]{3,5}$/;
 /** What precedes a password in a mistyped command or in a pasted shell command. */
 const PASSWORD_PREFIX = /^(auth2?|-a|--pass|requirepass|masterauth|primaryauth|setuser)$/;
-const URL_WITH_CREDENTIALS = /:\/\/.*@/;
+/** A name and its password in one argument, joined by `=` or by any kind of space. */
+const PARAMETER_WITH_SECRET = /(pass|password|auth|secret)[\s=\x80-\xff]/;
+const URL_WITH_CREDENTIALS = /^[^:]*:\/\/.*@/;
 const MODULE_COMMAND = /^\w+\.\w+$/;
+const COMMANDS_WITH_NESTED_COMMAND = ["acl dryrun", "command getkeys", "command getkeysandflags"];
 
-const findIndexFrom = (keywords: string[], startIndex: number, pattern: RegExp): number => {
-  const index = keywords.findIndex(
-    (word, wordIndex) => wordIndex >= startIndex && pattern.test(word),
-  );
-  return index === -1 ? Infinity : index;
-};
+const findFirstSecretIndex = (command: readonly ByteString[]): number => {
+  const name = toKeyword(command[0]);
+  const findIndexFrom = (startIndex: number, pattern: RegExp): number => {
+    const foundIndex = command.findIndex(
+      (argument, index) => index >= startIndex && pattern.test(toKeyword(argument)),
+    );
+    return foundIndex === -1 ? Infinity : foundIndex;
+  };
 
-const findFirstSecretIndex = (keywords: string[]): number => {
-  const [name = "", subcommand = ""] = keywords;
+  if (AUTH_SPELLING.test(name)) {
+    return 1;
+  }
   if (name.startsWith("auth")) {
-    return name === "auth" ? 1 : 0;
+    return 0;
+  }
+  // Any other word after the protocol version is a login that lacks its AUTH keyword.
+  if (name === "hello" && !["auth", "setname"].includes(toKeyword(command[2]))) {
+    return 2;
   }
   if (name === "hello" || name === "migrate") {
-    return findIndexFrom(keywords, 1, AUTH_OPTION) + 1;
+    return findIndexFrom(1, AUTH_OPTION) + 1;
   }
-  if (name === "acl" && subcommand !== "dryrun") {
-    return findIndexFrom(keywords, 2, ACL_PASSWORD_RULE);
+  const hasNestedCommand = COMMANDS_WITH_NESTED_COMMAND.includes(getSubcommandName(command));
+  if (name === "acl" && !hasNestedCommand) {
+    return findIndexFrom(2, ACL_PASSWORD_RULE);
   }
-  if (["config", "sentinel", "module"].includes(name) && subcommand !== "get") {
-    return findIndexFrom(keywords, 1, SECRET_PARAMETER) + 1;
-  }
-  const containsCommand = ["acl dryrun", "command getkeys"].includes(`${name} ${subcommand}`);
-  if (containsCommand || !(exists(name) || MODULE_COMMAND.test(name))) {
+  if (["config", "sentinel", "module"].includes(name) && toKeyword(command[1]) !== "get") {
     return Math.min(
-      findIndexFrom(keywords, 0, PASSWORD_PREFIX) + 1,
-      findIndexFrom(keywords, 0, URL_WITH_CREDENTIALS),
+      findIndexFrom(1, SECRET_PARAMETER) + 1,
+      findIndexFrom(1, PARAMETER_WITH_SECRET),
+    );
+  }
+  if (hasNestedCommand || !(exists(name) || MODULE_COMMAND.test(name))) {
+    return Math.min(
+      findIndexFrom(0, PASSWORD_PREFIX) + 1,
+      findIndexFrom(0, PARAMETER_WITH_SECRET),
+      findIndexFrom(0, URL_WITH_CREDENTIALS),
     );
   }
   return Infinity;
@@ -53,14 +70,13 @@ const findFirstSecretIndex = (keywords: string[]): number => {
  * secret too, because a password with an unquoted space spans several.
  */
 export const findSecretIndex = (command: readonly ByteString[]): number | undefined => {
-  const index = findFirstSecretIndex(command.map((argument) => toKeyword(argument)));
+  const index = findFirstSecretIndex(command);
   return index < command.length ? index : undefined;
 };
 
-/** Returns `line` with everything from its first secret replaced. `line` may be malformed. */
+/** Returns `line` with everything from its first secret replaced. */
 export const maskLine = (line: string): string => {
-  const straightLine = straightenQuotes(line);
-  const tokens = tokenizeLine(straightLine);
+  const tokens = tokenizeLine(line);
   const secretIndex = findSecretIndex(tokens.map((token) => token.bytes));
   if (secretIndex === undefined) {
     return line;

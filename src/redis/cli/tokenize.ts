@@ -11,8 +11,9 @@ export interface Token {
 }
 
 const WHITESPACE = /[ \t-\r]/;
-const DOUBLE_QUOTED_BODY = /[^"\\]*(?:\\[\s\S]?[^"\\]*)*/.source;
-const SINGLE_QUOTED_BODY = /[^'\\]*(?:\\'?[^'\\]*)*/.source;
+/** Each backslash matches in one way only. Otherwise a failed match takes exponential time. */
+export const DOUBLE_QUOTED_BODY = /[^"\\]*(?:\\[\s\S][^"\\]*)*(?:\\$)?/.source;
+export const SINGLE_QUOTED_BODY = /[^'\\]*(?:\\'?[^'\\]*)*/.source;
 
 /** Unquoted text, then at most one quoted part. As in redis-cli, a quote can open mid-word. */
 const TOKEN = new RegExp(
@@ -49,8 +50,8 @@ export const tokenizeLine = (line: string): Token[] =>
     const endIndex = match.index + text.length;
     const binary =
       encodeUtf8(unquoted) +
-      encodeUtf8(doubleQuoted).replace(ESCAPE_SEQUENCE, decodeEscapeSequence) +
-      encodeUtf8(singleQuoted).replace(/\\'/g, "'");
+      (doubleQuoted && encodeUtf8(doubleQuoted).replace(ESCAPE_SEQUENCE, decodeEscapeSequence)) +
+      (singleQuoted && encodeUtf8(singleQuoted).replace(/\\'/g, "'"));
     return {
       bytes: asBytes(binary),
       startIndex: match.index,
@@ -59,26 +60,13 @@ export const tokenizeLine = (line: string): Token[] =>
     };
   });
 
-const TYPOGRAPHIC_QUOTE = /[“”„‘’‚]/;
+/** Returns, for each argument of `line`, the part that is outside quotes. */
+export const getUnquotedTexts = (line: string): string[] =>
+  Array.from(line.matchAll(TOKEN), ([, unquoted = ""]) => unquoted);
 
-/** An argument in straight quotes, or one with a typographic quote at either end. */
-const QUOTED_ARGUMENT = new RegExp(
-  `(^|\\s)(?:"${DOUBLE_QUOTED_BODY}"|'(?:\\\\'|[^'])*'|["“”„](.*?)["“”]|['‘’‚](.*?)['‘’])(?=\\s|$)`,
-  "g",
-);
-
-/** Replaces the typographic quotes that delimit an argument. Those inside an argument are data. */
-export const straightenQuotes = (line: string): string => {
-  if (!TYPOGRAPHIC_QUOTE.test(line)) {
-    return line;
-  }
-  return line.replace(
-    QUOTED_ARGUMENT,
-    (match, space: string, doubleQuoted?: string, singleQuoted?: string) => {
-      if (doubleQuoted !== undefined) {
-        return `${space}"${doubleQuoted}"`;
-      }
-      return singleQuoted === undefined ? match : `${space}'${singleQuoted}'`;
-    },
+/** Applies `transform` to the part of each argument of `line` that is outside quotes. */
+export const replaceUnquotedText = (line: string, transform: (text: string) => string): string =>
+  line.replace(
+    TOKEN,
+    (text, unquoted: string) => transform(unquoted) + text.slice(unquoted.length),
   );
-};

@@ -11,6 +11,8 @@ export interface ScrollbackEntry {
   id: number;
   /** Secrets are masked. Undefined for a notice between commands. */
   commandText?: string;
+  /** The DB that the command was sent to. */
+  databaseIndex?: number;
   output?: ReplyOutput;
   durationMs?: number;
   /** Why there is no reply. An error reply is an `output`. */

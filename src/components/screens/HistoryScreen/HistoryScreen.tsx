@@ -1,3 +1,4 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,10 +10,12 @@ import { ScreenHeader } from "components/layout/ScreenHeader";
 import { Button } from "components/ui/Button";
 import { EmptyState, ErrorState } from "components/ui/EmptyState";
 import { SkeletonRows } from "components/ui/SkeletonRows";
+import { hasErrorCode } from "helpers/AppError";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { useConnection, useSessionStores } from "hooks/useSession";
 
 import { HistoryList } from "./components/HistoryList";
+import { useClearHistory } from "./hooks/useClearHistory";
 
 const HistoryContent = (): ReactElement => {
   const { t } = useTranslation();
@@ -25,12 +28,25 @@ const HistoryContent = (): ReactElement => {
     load,
   } = useStore(history.getEntries(useConnection().id));
   const isTurnedOff = useStore(settings, (state) => state.value.historyLimit === 0);
+  const clearHistory = useClearHistory();
 
   if (isLoading) {
     return (
       <View className="flex-1 px-page">
         <SkeletonRows />
       </View>
+    );
+  }
+  if (hasErrorCode(loadError, "corruptRecord")) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        tone="red"
+        title={t("terminal.historyScreen.damaged.title")}
+        message={t("terminal.historyScreen.damaged.message")}
+      >
+        <Button label={t("terminal.historyScreen.clearAll")} onPress={clearHistory} />
+      </EmptyState>
     );
   }
   if (loadError) {

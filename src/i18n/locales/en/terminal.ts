@@ -1,4 +1,5 @@
 import type { Danger } from "redis/cli/classify";
+import type { CorrectionCode } from "redis/cli/corrections";
 import type { InputError } from "redis/cli/parseInput";
 
 const dangers = {
@@ -79,7 +80,18 @@ const inputErrors = {
   unclosedQuote: "A quote isn’t closed.",
   textAfterQuote: "A closing quote needs a space after it.",
   typographicQuotes: "Curly quotes (“ ” or ‘ ’) don’t group words.",
+  unicodeSpace: "A non-breaking or invisible space doesn’t separate words.",
+  longDash: "A long dash (– or —) isn’t a minus sign.",
+  prompt: "The prompt or program name at the start isn’t part of the command.",
+  cliOptions: "Remove redis-cli and its options. Commands run on the server and DB in the header.",
 } as const satisfies Record<InputError["code"], string>;
+
+const corrections = {
+  typographicQuotes: "Use straight quotes",
+  unicodeSpace: "Use plain spaces",
+  longDash: "Use a minus sign",
+  prompt: "Keep only the command",
+} as const satisfies Record<CorrectionCode, string>;
 
 export const terminal = {
   history: "History",
@@ -103,9 +115,9 @@ export const terminal = {
     transaction: "MULTI · {{count, number}} queued",
     watching: "WATCH",
     errorInLine: "Line {{lineNumber}}: {{message}}",
-    straighten: "Use straight quotes",
   },
   inputErrors,
+  corrections,
   entry: {
     running: "Waiting for the reply…",
     showItems: "Show all {{count, number}} items",
@@ -122,6 +134,7 @@ export const terminal = {
   actions: {
     title: "Command",
     runAgain: "Run again",
+    runInDatabase: "Run in DB {{index}}",
     edit: "Edit in the input",
     copyCommand: "Copy command",
     copyReply: "Copy reply",
@@ -164,6 +177,10 @@ export const terminal = {
       title: "No commands yet",
       message: "Commands that you run in the terminal appear here, with passwords hidden.",
       action: "Open the terminal",
+    },
+    damaged: {
+      title: "This history is damaged",
+      message: "Keyloft can’t read it, so new commands aren’t saved. Clear it to start again.",
     },
     off: {
       title: "History is off",

@@ -5,15 +5,14 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useClearHistory } from "components/screens/HistoryScreen/hooks/useClearHistory";
 import { Button } from "components/ui/Button";
 import { Chip } from "components/ui/Chip";
 import { EmptyState } from "components/ui/EmptyState";
 import { SearchField } from "components/ui/SearchField";
 import { Text } from "components/ui/Text";
 import { useAppNavigation } from "hooks/useAppNavigation";
-import { useAsyncAction } from "hooks/useAsyncAction";
-import { useConfirm } from "hooks/useConfirm";
-import { useConnection, useSessionStores } from "hooks/useSession";
+import { useSessionStores } from "hooks/useSession";
 import { useToast } from "hooks/useToast";
 import { type HistoryEntry, searchHistory } from "services/terminal/history";
 
@@ -23,8 +22,7 @@ export const HistoryList = ({ entries }: { entries: HistoryEntry[] }): ReactElem
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { history, terminal } = useSessionStores();
-  const { id, name } = useConnection();
-  const confirm = useConfirm();
+  const clearHistory = useClearHistory();
   const toast = useToast();
   const [query, setQuery] = useState("");
   const matches = useMemo(() => searchHistory(entries, query), [entries, query]);
@@ -40,18 +38,6 @@ export const HistoryList = ({ entries }: { entries: HistoryEntry[] }): ReactElem
       .then(() => toast.showSuccess(t("terminal.historyScreen.deleted")), toast.showError);
   };
 
-  const clearAll = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
-      title: t("terminal.historyScreen.confirmClear.title"),
-      message: t("terminal.historyScreen.confirmClear.message", { name }),
-      confirmLabel: t("terminal.historyScreen.clearAll"),
-    });
-    if (isConfirmed) {
-      await history.clearEntries(id);
-      toast.showSuccess(t("terminal.historyScreen.cleared"));
-    }
-  }, toast.showError);
-
   return (
     <>
       <View className="gap-1 px-page pt-1">
@@ -64,7 +50,7 @@ export const HistoryList = ({ entries }: { entries: HistoryEntry[] }): ReactElem
           <Text variant="small" color="secondary" figures="tabular" aria-live="polite">
             {t("terminal.historyScreen.count", { count: matches.length })}
           </Text>
-          <Chip icon={Trash2} label={t("terminal.historyScreen.clearAll")} onPress={clearAll.run} />
+          <Chip icon={Trash2} label={t("terminal.historyScreen.clearAll")} onPress={clearHistory} />
         </View>
       </View>
       {matches.length === 0 ? (

@@ -15,7 +15,7 @@ import { ListRow } from "components/ui/ListRow";
 import { Sheet } from "components/ui/Sheet";
 import { KILOBYTE } from "config/limits";
 import { useCopyText } from "hooks/useCopyText";
-import { useIsConnected } from "hooks/useSession";
+import { useIsConnected, useSessionStatus } from "hooks/useSession";
 import { formatReplyText } from "redis/cli/formatReply";
 import type { ScrollbackEntry } from "services/terminal/scrollback";
 
@@ -34,7 +34,8 @@ export const EntryActionsSheet = ({
   onDismissed,
 }: EntryActionsSheetProps): ReactElement => {
   const { t } = useTranslation();
-  const { commandText = "", output } = entry;
+  const currentDb = useSessionStatus((status) => status.currentDb);
+  const { commandText = "", databaseIndex = currentDb, output } = entry;
   const runAgain = useTerminal((state) => state.runAgain);
   const setDraft = useTerminal((state) => state.setDraft);
   const isRunning = useTerminal((state) => state.isRunning);
@@ -59,7 +60,11 @@ export const EntryActionsSheet = ({
         {canRun && (
           <ListRow
             icon={RotateCw}
-            title={t("terminal.actions.runAgain")}
+            title={
+              databaseIndex === currentDb
+                ? t("terminal.actions.runAgain")
+                : t("terminal.actions.runInDatabase", { index: currentDb })
+            }
             onPress={choose(() => runAgain(commandText))}
           />
         )}

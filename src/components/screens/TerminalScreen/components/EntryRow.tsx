@@ -4,8 +4,10 @@ import { ActivityIndicator, Pressable, View } from "react-native";
 
 import { CommandText } from "components/CommandText";
 import type { ScrollbackRow } from "components/screens/TerminalScreen/scrollbackRows";
+import { Badge } from "components/ui/Badge";
 import { Text } from "components/ui/Text";
 import { formatLatency } from "helpers/format";
+import { useSessionStatus } from "hooks/useSession";
 import { useColors } from "hooks/useTheme";
 import type { ScrollbackEntry } from "services/terminal/scrollback";
 
@@ -18,25 +20,28 @@ interface EntryRowProps extends ScrollbackRow {
   onToggle: (entry: ScrollbackEntry) => void;
 }
 
-const CommandHeading = ({
-  text,
-  durationMs,
-}: {
-  text: string;
-  durationMs?: number;
-}): ReactElement => (
-  <View className="flex-row gap-2 pb-0.5 pt-2.5">
-    <Text variant="data" color="violet" aria-hidden>
-      ›
-    </Text>
-    <CommandText text={text} numberOfLines={4} className="flex-1" />
-    {durationMs !== undefined && (
-      <Text variant="caption" color="secondary" figures="tabular" className="pt-[3px]">
-        {formatLatency(durationMs)}
+/** Names the DB only once the session has left it, so that old output is not taken for current. */
+const CommandHeading = ({ entry }: { entry: ScrollbackEntry }): ReactElement => {
+  const { t } = useTranslation();
+  const currentDb = useSessionStatus((status) => status.currentDb);
+  const { commandText = "", databaseIndex = currentDb, durationMs } = entry;
+  return (
+    <View className="flex-row items-start gap-2 pb-0.5 pt-2.5">
+      <Text variant="data" color="violet" aria-hidden>
+        ›
       </Text>
-    )}
-  </View>
-);
+      <CommandText text={commandText} numberOfLines={4} className="flex-1" />
+      {databaseIndex !== currentDb && (
+        <Badge label={t("common.database", { index: databaseIndex })} />
+      )}
+      {durationMs !== undefined && (
+        <Text variant="caption" color="secondary" figures="tabular" className="pt-[3px]">
+          {formatLatency(durationMs)}
+        </Text>
+      )}
+    </View>
+  );
+};
 
 const RunningIndicator = (): ReactElement => {
   const { t } = useTranslation();
@@ -52,7 +57,7 @@ const RunningIndicator = (): ReactElement => {
 
 export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactElement {
   const { entry, startIndex, endIndex, isLast, onSelect, onToggle } = props;
-  const { commandText, output, durationMs, error } = entry;
+  const { commandText, output, error } = entry;
   const { t } = useTranslation();
 
   return (
@@ -64,7 +69,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
           onPress={() => onSelect(entry)}
           className="px-page active:bg-card"
         >
-          {startIndex === 0 && <CommandHeading text={commandText} durationMs={durationMs} />}
+          {startIndex === 0 && <CommandHeading entry={entry} />}
           {output && <ReplyLines output={output} startIndex={startIndex} endIndex={endIndex} />}
           {!output && !error && <RunningIndicator />}
           {isLast && !error && <View className="h-2.5" />}

@@ -7,7 +7,8 @@ import { useTerminal } from "components/screens/TerminalScreen/hooks/useTerminal
 import { Chip } from "components/ui/Chip";
 import { Icon } from "components/ui/Icon";
 import { Text } from "components/ui/Text";
-import { type InputError, straightenInput } from "redis/cli/parseInput";
+import { isCorrectionCode } from "redis/cli/corrections";
+import { type InputError, correctInput } from "redis/cli/parseInput";
 
 /** Says why the draft was not sent, in place of the shortcuts. */
 export const InputErrorBanner = ({ error }: { error: InputError }): ReactElement => {
@@ -25,11 +26,11 @@ export const InputErrorBanner = ({ error }: { error: InputError }): ReactElement
           {text.includes("\n") ? t("terminal.input.errorInLine", { lineNumber, message }) : message}
         </Text>
       </View>
-      {code === "typographicQuotes" && (
+      {isCorrectionCode(code) && (
         <Chip
           tone="violet"
-          label={t("terminal.input.straighten")}
-          onPress={() => setDraft(straightenInput(text))}
+          label={t(`terminal.corrections.${code}`)}
+          onPress={() => setDraft(correctInput(text))}
         />
       )}
     </View>

@@ -65,7 +65,8 @@ const terminal: ErrorTexts<TerminalErrorCode> = {
   },
   historyNotSaved: {
     title: "History isn’t being saved",
-    message: "Commands still run, but Keyloft can’t write to this phone’s storage.",
+    message:
+      "Commands still run. This phone’s storage is unavailable, or the saved history is damaged.",
   },
 };
 
