@@ -23,17 +23,16 @@ export default defineConfig({
   reporter: "list",
   use: {
     baseURL: `http://127.0.0.1:${port}`,
+    colorScheme: "dark",
+    viewport: { width: 390, height: 780 },
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
     permissions: ["clipboard-read", "clipboard-write"],
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    {
-      name: "e2e",
-      testDir: "__tests__/e2e",
-      use: { colorScheme: "dark", viewport: { width: 390, height: 780 } },
-    },
+    { name: "e2e", testDir: "__tests__/e2e" },
+    { name: "timings", testDir: "benchmarks", testMatch: "*.timing.ts", timeout: 300_000 },
     ...screenshotProjects,
   ],
   webServer: {

@@ -4,7 +4,7 @@ import { expect } from "__tests__/support/e2e";
 import { fillFields, getSwitch } from "__tests__/support/editorScreen";
 import { openKeyRow } from "__tests__/support/keyBrowserPage";
 import { subscribeToChannel } from "__tests__/support/pubSubScreen";
-import { test } from "__tests__/support/sshE2e";
+import { openTrustedHosts, test } from "__tests__/support/sshE2e";
 import { runCommands } from "__tests__/support/terminalPage";
 import { generateCertificates } from "dev/servers/certificates";
 import {
@@ -126,9 +126,7 @@ test("no secret reaches storage, an export or the console", async ({
     await expect(app.getText("Connected clients")).toBeVisible();
     await app.getButton("Disconnect").click();
     await exportFile("Export connections");
-    await app.getButton("Settings").click();
-    await app.getButton(/^Trusted/).click();
-    await expect(app.getHeading("Trusted hosts")).toBeVisible();
+    await openTrustedHosts(app);
   });
 
   const storedSecrets = Object.values(await app.readStore("secrets"));

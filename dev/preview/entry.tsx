@@ -18,8 +18,7 @@ const startPreview = async (): Promise<void> => {
   if (!isFreshInstall && sessionStorage.length === 0) {
     await saveSampleConnection(device.adapters);
   }
-  // The end-to-end tests control the device through this property.
-  Object.assign(window, { previewDevice: device });
+  window.previewDevice = device;
 
   // Text is measured when it is first laid out, so the fonts must be there by then.
   await Promise.all([...document.fonts].map((font) => font.load()));

@@ -2,6 +2,13 @@ import type { SharedFile, SocketAdapter } from "adapters/DeviceAdapters";
 import { type FakeDevice, createFakeDevice } from "dev/adapters/fakeDevice";
 import { PreviewContextMenu } from "dev/preview/PreviewContextMenu";
 
+declare global {
+  interface Window {
+    /** The end-to-end tests control the device through this property. */
+    previewDevice: FakeDevice;
+  }
+}
+
 const downloadFile = ({ name, mimeType, text }: SharedFile): Promise<void> => {
   const link = document.createElement("a");
   link.download = name;
