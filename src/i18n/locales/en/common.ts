@@ -16,6 +16,10 @@ export const common = {
   save: "Save",
   showSecret: "Show {{name}}",
   typeToConfirm: "Type {{text}} to confirm",
+  tooLargeToCopy: {
+    title: "Too large to copy",
+    message: "Save or send it as a file instead.",
+  },
   discard: {
     title: "Discard your changes?",
     message: "What you typed hasn’t been saved.",
