@@ -116,6 +116,14 @@ describe("session limit", () => {
     );
   });
 
+  it("asks before a Retry that would be the sixth", async () => {
+    const { session, getStatus } = await openSession();
+    fakeRedis.closeConnections();
+    await openSessions(5);
+    expect(app.stores.sessions.getState().connect(session.connection.id)).toBe(false);
+    expect(getStatus().state).toBe("error");
+  });
+
   it("opens a sixth after one has closed", async () => {
     const [first] = await openSessions(5);
     first.session.disconnect();
@@ -210,6 +218,13 @@ describe("current DB", () => {
     await session.connect();
     await session.connect();
     expect(getStatus()).toMatchObject({ state: "connected", currentDb: 0 });
+  });
+
+  it("goes to error when SELECT is only queued, which leaves the DB unknown", async () => {
+    const { session, getStatus } = await openSession();
+    await session.getSender(0).send(["MULTI"]);
+    await expect(session.selectDatabase(1)).rejects.toMatchObject({ code: "unexpectedReply" });
+    expect(getStatus().state).toBe("error");
   });
 
   it("moves a dedicated connection to the current DB before its next command", async () => {
