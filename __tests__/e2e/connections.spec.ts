@@ -1,4 +1,4 @@
-import { expect, test } from "__tests__/support/e2e";
+import { expect, test } from "__tests__/support/keyDetailPage";
 import { findFreePort } from "dev/servers/processes";
 import { startRedisServer } from "dev/servers/redisServer";
 import { REDIS_PASSWORD } from "dev/testLogins";
@@ -30,6 +30,12 @@ test("opens the sample connection on the first start", async ({ app, page }) => 
 test("starts as a fresh install with ?empty", async ({ app, page }) => {
   await page.goto("/?empty");
   await expect(app.getHeading("No connections yet")).toBeVisible();
+});
+
+test("leads from a damaged list to Delete all app data", async ({ app }) => {
+  await app.launch([], { "connections.v1": "{" });
+  await app.getButton("Open Settings").click();
+  await expect(app.getButton("Delete all app data")).toBeVisible();
 });
 
 test("duplicates a connection without its password", async ({ app }) => {
@@ -93,6 +99,32 @@ test("keeps the loaded keys under a banner when the link is lost", async ({
   await expect(app.getText("greeting")).toBeVisible();
   await app.getButton("Retry").click();
   await expect(app.getText(/^Connected/)).toBeVisible();
+});
+
+test.describe("when Retry needs a new password while a draft is open", () => {
+  test.beforeEach(async ({ app, faultProxy, run }) => {
+    await app.connect(faultProxy);
+    await app.getButton("New key").first().click();
+    await app.getField("Value").fill("draft");
+    await run("CONFIG SET requirepass", REDIS_PASSWORD);
+    faultProxy.cutConnections();
+    await app.getButton("Retry").click();
+    await app.getField("Password").fill(REDIS_PASSWORD);
+  });
+
+  test("returns to the draft after the password is saved", async ({ app, run }) => {
+    await app.getButton("Save").click();
+    await expect(app.getHeading("New key")).toBeVisible();
+    await app.getField("Name").fill("note");
+    await app.getButton("Create").click();
+    await expect.poll(() => run("GET note")).toBe("draft");
+  });
+
+  test("returns to the list after another server is saved", async ({ app, server }) => {
+    await app.getField("Port").fill(String(server.port));
+    await app.getButton("Save").click();
+    await expect(app.getCard("Checkout cache")).toContainText(String(server.port));
+  });
 });
 
 test.describe("on a server with 32 DBs", () => {

@@ -13,6 +13,7 @@ import { Button } from "components/ui/Button";
 import { EmptyState, ErrorState } from "components/ui/EmptyState";
 import { IconButton } from "components/ui/IconButton";
 import { Text } from "components/ui/Text";
+import { hasErrorCode } from "helpers/AppError";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { useAppStores } from "hooks/useAppStores";
 
@@ -35,7 +36,14 @@ const ConnectionList = (): ReactElement => {
   if (loadError) {
     return (
       <ErrorState error={loadError}>
-        <Button label={t("common.retry")} onPress={() => void load()} />
+        {hasErrorCode(loadError, "corruptRecord") ? (
+          <Button
+            label={t("connections.openSettings")}
+            onPress={() => navigation.navigate("Settings")}
+          />
+        ) : (
+          <Button label={t("common.retry")} onPress={() => void load()} />
+        )}
       </ErrorState>
     );
   }

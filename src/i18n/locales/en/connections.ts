@@ -2,6 +2,7 @@ export const connections = {
   title: "Connections",
   add: "Add connection",
   settings: "Settings",
+  openSettings: "Open Settings",
   openSessions: "Open sessions",
   switchTo: "Switch to {{name}}",
   saved: "Saved",
@@ -11,7 +12,7 @@ export const connections = {
   duplicate: "Duplicate",
   copySuffix: " copy",
   numberedCopySuffix: " copy {{number}}",
-  duplicated: "Duplicated without passwords or keys",
+  duplicated: "Duplicated without passwords or private keys",
   deleted: "Connection deleted",
   empty: {
     title: "No connections yet",
@@ -20,7 +21,7 @@ export const connections = {
   confirmDelete: {
     title: "Delete {{name}}?",
     message:
-      "Its saved passwords, keys and command history are removed from this phone. Nothing changes on the server.",
+      "Its saved passwords, private keys and command history are removed from this phone. Nothing changes on the server.",
   },
   sessionLimit: {
     title: "Close a session first",

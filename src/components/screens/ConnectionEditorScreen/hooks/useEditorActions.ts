@@ -2,7 +2,6 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { useAppNavigation } from "hooks/useAppNavigation";
 import { useAppStores } from "hooks/useAppStores";
 import { useAsyncAction } from "hooks/useAsyncAction";
 import { useToast } from "hooks/useToast";
@@ -17,6 +16,7 @@ import {
 } from "stores/connectionEditorStore";
 
 import { type ConnectionForm, replaceFormValues } from "./useConnectionForm";
+import { useLeaveAfterSave } from "./useLeaveAfterSave";
 
 export interface EditorActions {
   store: ConnectionEditorStore;
@@ -30,7 +30,7 @@ export const useEditorActions = (
 ): EditorActions => {
   const { t } = useTranslation();
   const stores = useAppStores();
-  const navigation = useAppNavigation();
+  const leaveEditor = useLeaveAfterSave(connection?.id);
   const toast = useToast();
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
   const [store] = useState(() => createConnectionEditorStore(stores, connection));
@@ -70,7 +70,7 @@ export const useEditorActions = (
       if (await saveForm(values)) {
         allowLeaving();
         toast.showSuccess(t("editor.saved"));
-        navigation.popTo("Connections");
+        leaveEditor();
       }
     }),
   );
