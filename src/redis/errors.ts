@@ -29,6 +29,8 @@ const REPLY_ERROR_PATTERNS = [
   ["maxClients", /^ERR max number of clients/],
   ["loading", /^LOADING /],
   ["busy", /^BUSY /],
+  ["persistenceFailed", /^(ERR .*-)?MISCONF /],
+  ["primaryDown", /^MASTERDOWN /],
   ["moved", REDIRECTION],
   ["readOnlyReplica", /^(ERR .*-)?READONLY /],
   ["outOfMemory", /^(ERR .*-)?OOM /],

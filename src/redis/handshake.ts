@@ -1,6 +1,6 @@
 import { encodeUtf8 } from "helpers/bytes";
 import type { Command, CommandSender } from "redis/command";
-import { ReplyError } from "redis/errors";
+import { ReplyError, type ReplyErrorCode } from "redis/errors";
 
 export interface Credentials {
   username?: string | undefined;
@@ -13,6 +13,14 @@ export interface HandshakeResult {
   selectedDatabaseIndex: number;
 }
 
+/** Each proves that the login is valid, on a server that someone may need to diagnose. */
+const ACCEPTED_PING_ERRORS: readonly ReplyErrorCode[] = [
+  "noPermission",
+  "busy",
+  "persistenceFailed",
+  "primaryDown",
+];
+
 const buildAuthCommands = ({ username, password }: Credentials): Command[] => {
   if (username) {
     return [["AUTH", encodeUtf8(username), encodeUtf8(password ?? "")]];
@@ -22,7 +30,7 @@ const buildAuthCommands = ({ username, password }: Credentials): Command[] => {
 
 /**
  * Sends AUTH, SELECT and PING as one pipeline, and throws the first error reply that makes the
- * connection unusable. BUSY and NOPERM on PING are accepted: both prove that the login is valid.
+ * connection unusable.
  */
 export const runHandshake = async (
   sender: CommandSender,
@@ -50,7 +58,7 @@ export const runHandshake = async (
     }
     if (commandName === "SELECT" && reply.code === "busy") {
       result.selectedDatabaseIndex = 0;
-    } else if (commandName !== "PING" || !["busy", "noPermission"].includes(reply.code)) {
+    } else if (commandName !== "PING" || !ACCEPTED_PING_ERRORS.includes(reply.code)) {
       throw reply;
     }
   }

@@ -1,3 +1,4 @@
+import { rm } from "node:fs/promises";
 import http from "node:http";
 import net from "node:net";
 
@@ -107,6 +108,31 @@ describe("server details", () => {
   it("recognises a cluster node", async () => {
     const server = stopAfterTest((await startClusterNode()).server);
     expect((await openWithDetails(server)).status.getState().serverDetails.isCluster).toBe(true);
+  });
+});
+
+describe("a server in trouble", () => {
+  it("opens one that cannot save to disk", async () => {
+    const server = await startServer();
+    const client = await server.connectClient();
+    const [, dataDirectory] = await client.send(["CONFIG", "GET", "dir"]);
+    await rm(dataDirectory, { recursive: true });
+    await client.pipeline([["CONFIG", "SET", "save", "3600 1"], ["BGSAVE"]]);
+    await waitUntil(
+      async () => (await client.pipeline([["PING"]]))[0].code === "persistenceFailed",
+    );
+    expect((await getStatusAfterConnect(server)).state).toBe("connected");
+  });
+
+  it("opens a replica that has lost its primary", async () => {
+    const server = await startServer(
+      ...["--replicaof", LOOPBACK_HOST, String(await findFreePort())],
+      ...["--replica-serve-stale-data", "no"],
+    );
+    const { session } = await app.openSession(server);
+    await expect(session.getSender(0).send(["GET", "KEY"])).rejects.toMatchObject({
+      code: "primaryDown",
+    });
   });
 });
 

@@ -68,6 +68,8 @@ const reply: ErrorTexts<ReplyErrorCode> = {
     title: "The server is busy with a script",
     message: "Wait for it to finish, or run SCRIPT KILL or FUNCTION KILL in the terminal.",
   },
+  persistenceFailed: { title: "The server can’t save to disk", message: "{{serverText}}" },
+  primaryDown: { title: "This replica has lost its primary", message: "{{serverText}}" },
   moved: {
     title: "This key is on another node",
     message: "The cluster node {{address}} owns it. Connect to that node.",
