@@ -154,11 +154,11 @@ export const createTerminalStore = (
       clearScrollback: () =>
         set({ entries: get().entries.filter(({ output, error }) => !output && !error) }),
 
-      shareEntries: (entries) =>
+      shareEntries: async (entries) =>
         adapters.fileSharing.shareFile({
           name: "keyloft-terminal.txt",
           mimeType: "text/plain",
-          text: formatTranscript(entries),
+          text: await formatTranscript(entries),
         }),
 
       loadDocs: async () => {

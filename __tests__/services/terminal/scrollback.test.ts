@@ -39,12 +39,12 @@ describe("trimScrollback", () => {
 });
 
 describe("formatTranscript", () => {
-  it("prints each command with its reply or its notice", () => {
+  it("prints each command with its reply or its notice", async () => {
     const entries = [
       { id: 1, commandText: "MGET a b", output: createReplyOutput([], [asBytes("1"), null]) },
       { id: 2, commandText: "HELLO 3", error: new TerminalError("protocolVersion", "refused") },
     ];
-    expect(formatTranscript(entries)).toBe(
+    expect(await formatTranscript(entries)).toBe(
       '> MGET a b\n1) "1"\n2) (nil)\n> HELLO 3\n# RESP3 isn’t supported. Keyloft speaks RESP2. Use HELLO 2.\n',
     );
   });

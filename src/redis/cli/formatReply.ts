@@ -62,44 +62,54 @@ const formatValue = (reply: Reply, prefix: string, range: SegmentRange): ReplyLi
   return { prefix, text: formatBulkString(reply, range), type: "string" };
 };
 
+function* generateLines(
+  reply: Reply,
+  prefix: string,
+  range: SegmentRange,
+  isReport: boolean,
+): Generator<ReplyLine, void> {
+  const indentation = " ".repeat(prefix.length);
+  if (!Array.isArray(reply) || reply.length === 0) {
+    const line = formatValue(reply, range.startIndex <= 0 ? prefix : indentation, range);
+    yield isReport && line.text.startsWith("# ") ? { ...line, type: "heading" } : line;
+    return;
+  }
+  const numberWidth = String(reply.length).length;
+  let offset = 0;
+  for (let index = 0; index < reply.length && offset < range.endIndex; index += 1) {
+    const element = reply[index] ?? null;
+    const nextOffset = offset + countSegments(element);
+    if (nextOffset > range.startIndex) {
+      const number = isReport ? "" : `${String(index + 1).padStart(numberWidth)}) `;
+      const elementRange = {
+        startIndex: range.startIndex - offset,
+        endIndex: range.endIndex - offset,
+      };
+      yield* generateLines(
+        element,
+        (index === 0 ? prefix : indentation) + number,
+        elementRange,
+        isReport,
+      );
+    }
+    offset = nextOffset;
+  }
+}
+
 /** Formats the lines of `output` that hold the segments from `startIndex` up to `endIndex`. */
 export const formatReplyLines = (
   output: ReplyOutput,
   startIndex = 0,
   endIndex = output.segmentCount,
-): ReplyLine[] => {
-  const lines: ReplyLine[] = [];
+): ReplyLine[] => [...generateLines(output.reply, "", { startIndex, endIndex }, output.isReport)];
 
-  const appendLines = (reply: Reply, prefix: string, range: SegmentRange): void => {
-    const indentation = " ".repeat(prefix.length);
-    if (!Array.isArray(reply) || reply.length === 0) {
-      lines.push(formatValue(reply, range.startIndex <= 0 ? prefix : indentation, range));
-      return;
-    }
-    const numberWidth = String(reply.length).length;
-    let offset = 0;
-    for (let index = 0; index < reply.length && offset < range.endIndex; index += 1) {
-      const element = reply[index] ?? null;
-      const nextOffset = offset + countSegments(element);
-      if (nextOffset > range.startIndex) {
-        const number = output.isReport ? "" : `${String(index + 1).padStart(numberWidth)}) `;
-        appendLines(element, (index === 0 ? prefix : indentation) + number, {
-          startIndex: range.startIndex - offset,
-          endIndex: range.endIndex - offset,
-        });
-      }
-      offset = nextOffset;
-    }
-  };
+/** Yields each line of `output` as `redis-cli --no-raw` prints it. */
+export function* generateReplyText(output: ReplyOutput): Generator<string, void> {
+  const range = { startIndex: 0, endIndex: output.segmentCount };
+  for (const { prefix, text } of generateLines(output.reply, "", range, output.isReport)) {
+    yield prefix + text;
+  }
+}
 
-  appendLines(output.reply, "", { startIndex, endIndex });
-  return output.isReport
-    ? lines.map((line) => (line.text.startsWith("# ") ? { ...line, type: "heading" } : line))
-    : lines;
-};
-
-/** Returns all of `output` as `redis-cli --no-raw` prints it. */
 export const formatReplyText = (output: ReplyOutput): string =>
-  formatReplyLines(output)
-    .map((line) => line.prefix + line.text)
-    .join("\n");
+  [...generateReplyText(output)].join("\n");

@@ -1,10 +1,12 @@
-import { MEGABYTE } from "config/limits";
+import { KILOBYTE, MEGABYTE } from "config/limits";
+import { yieldToEventLoop } from "helpers/yieldToEventLoop";
 import { describeError } from "i18n/describeError";
-import { formatReplyText } from "redis/cli/formatReply";
+import { generateReplyText } from "redis/cli/formatReply";
 import type { ReplyOutput } from "redis/cli/replyOutput";
 
 export const MAX_SCROLLBACK_ENTRY_COUNT = 500;
 export const MAX_SCROLLBACK_LENGTH = 16 * MEGABYTE;
+const TRANSCRIPT_BATCH_LENGTH = 48 * KILOBYTE;
 
 /** A command with its outcome, or a notice. A command without an outcome is still running. */
 export interface ScrollbackEntry {
@@ -34,17 +36,39 @@ export const trimScrollback = (entries: readonly ScrollbackEntry[]): ScrollbackE
   return keptEntries.reverse();
 };
 
-const formatEntry = ({ commandText, output, error }: ScrollbackEntry): string => {
-  const notice = error && describeError(error);
-  const lines = [
-    commandText && `> ${commandText}`,
-    output && formatReplyText(output),
-    output?.isPartial && "(truncated)",
-    notice && `# ${notice.title}. ${notice.message}`,
-  ];
-  return `${lines.filter(Boolean).join("\n")}\n`;
-};
+function* generateEntryLines({
+  commandText,
+  output,
+  error,
+}: ScrollbackEntry): Generator<string, void> {
+  if (commandText) {
+    yield `> ${commandText}`;
+  }
+  if (output) {
+    yield* generateReplyText(output);
+  }
+  if (output?.isPartial) {
+    yield "(truncated)";
+  }
+  if (error) {
+    const { title, message } = describeError(error);
+    yield `# ${title}. ${message}`;
+  }
+}
 
-/** Returns `entries` as plain text, with each reply in full. */
-export const formatTranscript = (entries: readonly ScrollbackEntry[]): string =>
-  entries.map(formatEntry).join("");
+/** Returns `entries` as plain text, with each reply in full. It yields to input as it goes. */
+export const formatTranscript = async (entries: readonly ScrollbackEntry[]): Promise<string> => {
+  const lines: string[] = [];
+  let batchLength = 0;
+  for (const entry of entries) {
+    for (const line of generateEntryLines(entry)) {
+      lines.push(`${line}\n`);
+      batchLength += line.length;
+      if (batchLength > TRANSCRIPT_BATCH_LENGTH) {
+        batchLength = 0;
+        await yieldToEventLoop();
+      }
+    }
+  }
+  return lines.join("");
+};
