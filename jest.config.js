@@ -23,6 +23,7 @@ const commonOptions = {
 
 module.exports = {
   testTimeout: 30_000,
+  maxWorkers: "100%",
   projects: [
     {
       ...commonOptions,

@@ -9,6 +9,17 @@ import { addSampleServer, saveSampleConnection } from "dev/preview/sampleServer"
 // @gorhom/bottom-sheet calls this function, which react-native-web does not define.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// A browser scrolls a clipped view to reveal a focused input, which would displace an open sheet.
+addEventListener(
+  "scroll",
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
+
 const startPreview = async (): Promise<void> => {
   const isFreshInstall = new URLSearchParams(location.search).has("empty");
   if (isFreshInstall) {
