@@ -1,4 +1,5 @@
 import { createFakeServer } from "__tests__/support/headlessApp";
+import { waitUntil } from "__tests__/support/waitUntil";
 import { type HeadlessApp, startHeadlessApp } from "dev/headlessApp";
 import { REDIS_PASSWORD } from "dev/testLogins";
 import { deleteAllData } from "stores/deleteAllData";
@@ -44,6 +45,23 @@ it("lets no write that starts during the deletion survive", async () => {
   const { id } = await app.addConnection({ host: "cache" });
   await Promise.allSettled([deleteAllData(app.stores), addHistoryEntry(id)]);
   expect([...app.device.storage.entries]).toEqual([]);
+});
+
+it("does not let a save that it interrupts restore the previous secret", async () => {
+  const connection = await app.addConnection({ host: "cache" }, { password: REDIS_PASSWORD });
+  const { secrets } = app.device.adapters;
+  const { set } = secrets;
+  let deletion: Promise<void> | undefined;
+  jest.spyOn(secrets, "set").mockImplementationOnce(async (key, value) => {
+    deletion = deleteAllData(app.stores);
+    await waitUntil(() => app.device.storage.entries.size === 0);
+    await set(key, value);
+  });
+
+  const changes = { password: `new ${REDIS_PASSWORD}` };
+  await expect(app.stores.saveConnection(connection, changes, connection)).rejects.toThrow();
+  await deletion;
+  expect([...app.device.secrets.entries]).toEqual([]);
 });
 
 it("rejects a write after the deletion", async () => {
