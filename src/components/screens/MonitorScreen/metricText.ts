@@ -9,7 +9,14 @@ export const formatOptional = <Value>(
   format: (value: Value) => string,
 ): string => (value === undefined ? i18n.t("monitor.missingValue") : format(value));
 
-export const formatPercent = (ratio: number): string => `${Number((ratio * 100).toFixed(1))}%`;
+/** Shows "0%" and "100%" only when `ratio` is exactly 0 or 1. */
+export const formatPercent = (ratio: number): string => {
+  const percent = Number((ratio * 100).toFixed(1));
+  if (percent === 0 && ratio > 0) {
+    return "<0.1%";
+  }
+  return percent === 100 && ratio < 1 ? ">99.9%" : `${percent}%`;
+};
 
 export const formatUptime = (seconds: number): string => formatDuration(seconds * 1000);
 
