@@ -176,3 +176,24 @@ test.describe("a saved template", () => {
     await expect(app.getHeading("No templates")).toBeVisible();
   });
 });
+
+test.describe("a template over a typed payload", () => {
+  test.beforeEach(async ({ app, server }) => {
+    await app.connect(server, createTemplateRecords(HELLO));
+    await app.openTab("Pub/Sub");
+    await app.getField("Payload").fill("typed");
+    await app.getButton("Templates").click();
+    await app.getButton("Use hello").click();
+  });
+
+  test("leaves the payload after Cancel", async ({ app }) => {
+    await app.pressInSheet("Cancel");
+    await app.getButton("Back").click();
+    await expect(app.getField("Payload")).toHaveValue("typed");
+  });
+
+  test("replaces the payload after a confirmation", async ({ app }) => {
+    await app.pressInSheet("Replace");
+    await expect(app.getField("Payload")).toHaveValue(HELLO.payload);
+  });
+});

@@ -115,12 +115,33 @@ test("templates", async ({ app, server, capture }) => {
   await app.connect(server, records);
   await app.openTab("Pub/Sub");
   await app.getField("Channel").fill("jobs");
+  await app.getField("Payload").fill("retry 5521");
   await app.getButton("Templates").click();
   await capture("templates-list");
+  await app.getButton("Use Smoke test").click();
+  await capture("template-replace");
+  await app.pressInSheet("Cancel");
   await app.getButton("Edit Order paid").click();
   await capture("template-editor");
   await app.getButton("Delete template").click();
   await capture("template-delete");
+});
+
+test("loading templates", async ({ app, page, server, capture }) => {
+  // The templates load at startup, so the read must stall before the app first renders.
+  await page.addInitScript(() => {
+    Object.defineProperty(window, "previewDevice", {
+      set: ({ adapters: { storage } }: typeof window.previewDevice) => {
+        const { get } = storage;
+        storage.get = (key) => (key === "templates.v1" ? new Promise(() => undefined) : get(key));
+      },
+    });
+  });
+  await app.connect(server);
+  await app.openTab("Pub/Sub");
+  await app.getButton("Templates").click();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await capture("templates-loading");
 });
 
 test("damaged templates", async ({ app, server, capture }) => {

@@ -20,6 +20,15 @@ const templateSchema = templateFieldsSchema.extend({
 export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 export type MessageTemplate = z.infer<typeof templateSchema>;
 
+/** Returns whether one of `templates` has the channel and the payload of `message`. */
+export const isSavedAsTemplate = (
+  message: Pick<TemplateFields, "channel" | "payload">,
+  templates: readonly MessageTemplate[],
+): boolean =>
+  templates.some(
+    ({ channel, payload }) => channel === message.channel && payload === message.payload,
+  );
+
 export const TEMPLATES_RECORD: RecordDefinition<MessageTemplate[]> = {
   name: "templates",
   version: 1,

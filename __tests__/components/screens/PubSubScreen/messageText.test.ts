@@ -1,8 +1,20 @@
-import { formatPayloadPreview, toPublishDraft } from "components/screens/PubSubScreen/messageText";
+import {
+  formatChannel,
+  formatPayloadPreview,
+  toPublishDraft,
+} from "components/screens/PubSubScreen/messageText";
 import { asBytes, encodeUtf8 } from "helpers/bytes";
 import { TruncatedString } from "redis/reply";
 
 const channel = encodeUtf8("news");
+
+it.each([
+  ["news feed", "news feed"],
+  ["news ", '"news "'],
+  [" news", '" news"'],
+])("shows the channel %j as %s", (name, expected) => {
+  expect(formatChannel(encodeUtf8(name))).toBe(expected);
+});
 
 it("previews indented JSON on one line", () => {
   expect(formatPayloadPreview(encodeUtf8('{\n  "id": 1\n}'))).toBe('{ "id": 1 }');

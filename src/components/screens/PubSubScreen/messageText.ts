@@ -7,8 +7,11 @@ import type { PublishDraft } from "stores/pubSubStore";
 /** More than one line of the widest phone shows. */
 const MAX_PREVIEW_LENGTH = 120;
 
-export const formatChannel = (channel: ByteString): string =>
-  toDisplayText(channel, MAX_PREVIEW_LENGTH);
+/** Quotes a name that starts or ends with a space, which would look like another channel's. */
+export const formatChannel = (channel: ByteString): string => {
+  const text = toDisplayText(channel, MAX_PREVIEW_LENGTH);
+  return text === text.trim() ? text : `"${text}"`;
+};
 
 /** Returns the start of `payload` on one line, with a space for each line break and its indent. */
 export const formatPayloadPreview = (payload: ByteString): string => {

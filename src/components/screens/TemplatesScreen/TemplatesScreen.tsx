@@ -16,6 +16,7 @@ import { SkeletonRows } from "components/ui/SkeletonRows";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { useAppStores } from "hooks/useAppStores";
 import { useSessionStores } from "hooks/useSession";
+import { isSavedAsTemplate } from "services/pubSub/templates";
 
 import { TemplateCard } from "./components/TemplateCard";
 
@@ -24,7 +25,7 @@ const CreateButtons = (): ReactElement => {
   const navigation = useAppNavigation();
   const draft = useStore(useSessionStores().pubSub, (state) => state.publishDraft);
   const isDraftSaved = useStore(useAppStores().templates, ({ value }) =>
-    value.some(({ channel, payload }) => channel === draft.channel && payload === draft.payload),
+    isSavedAsTemplate(draft, value),
   );
   const isDraftEmpty = draft.channel === "" && draft.payload === "";
 

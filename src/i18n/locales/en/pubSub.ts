@@ -60,6 +60,11 @@ export const pubSub = {
     saveCurrent: "Save current message",
     use: "Use {{name}}",
     edit: "Edit {{name}}",
+    confirmReplace: {
+      title: "Replace your message?",
+      message: "The message that you typed hasn’t been published or saved as a template.",
+      confirm: "Replace",
+    },
     empty: {
       title: "No templates",
       message: "Save a message that you publish often, and fill it in with one tap.",

@@ -2,11 +2,12 @@ import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { Icon } from "components/ui/Icon";
 import { Text } from "components/ui/Text";
+import { useAnnouncement } from "components/ui/useAnnouncement";
 import type { Tone } from "config/theme";
 import { hasErrorCode } from "helpers/AppError";
 import { describeError } from "i18n/describeError";
@@ -44,13 +45,7 @@ const describeOutcome = (status: PublishStatus): Outcome | undefined => {
 /** Keeps the height of one line while it is empty, so that Publish does not move under a finger. */
 export const PublishOutcome = ({ status }: { status: PublishStatus }): ReactElement => {
   const outcome = describeOutcome(status);
-  const text = outcome?.text;
-
-  useEffect(() => {
-    if (text !== undefined) {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  }, [status, text]);
+  useAnnouncement(outcome?.text);
 
   return (
     <View className="min-h-4 flex-row gap-1.5">

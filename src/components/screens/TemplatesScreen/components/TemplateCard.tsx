@@ -4,23 +4,18 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { formatPayloadPreview } from "components/screens/PubSubScreen/messageText";
+import { useApplyTemplate } from "components/screens/TemplatesScreen/hooks/useApplyTemplate";
 import { IconButton } from "components/ui/IconButton";
 import { Text } from "components/ui/Text";
 import { encodeUtf8 } from "helpers/bytes";
 import { useAppNavigation } from "hooks/useAppNavigation";
-import { useSessionStores } from "hooks/useSession";
 import type { MessageTemplate } from "services/pubSub/templates";
 
 export const TemplateCard = ({ template }: { template: MessageTemplate }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { pubSub } = useSessionStores();
+  const applyTemplate = useApplyTemplate();
   const { id, name, channel, payload } = template;
-
-  const fillPublishPanel = (): void => {
-    pubSub.getState().editPublishDraft({ channel, payload });
-    navigation.popTo("Home");
-  };
 
   return (
     <View className="px-page pb-2">
@@ -28,7 +23,7 @@ export const TemplateCard = ({ template }: { template: MessageTemplate }): React
         <Pressable
           role="button"
           aria-label={t("pubSub.templates.use", { name })}
-          onPress={fillPublishPanel}
+          onPress={() => applyTemplate(template)}
           className="gap-1 px-4 py-3 active:bg-pressed"
         >
           <Text variant="bodyStrong" numberOfLines={1} className="pr-8">
