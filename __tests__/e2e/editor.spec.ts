@@ -118,6 +118,14 @@ test("a pasted private key does not stay on screen", async ({ app }) => {
   await expect(app.getField("Private key")).toHaveValue("");
 });
 
+test("a keystroke does not replace a pasted private key", async ({ app }) => {
+  await openNewConnection(app);
+  await getSwitch(app, "SSH tunnel").click();
+  await fillFields(app, { "Private key": generateSshKey().privateKey });
+  await app.getField("Private key").press("Enter");
+  await expect(app.getField("Private key")).toHaveAttribute("placeholder", "Key added");
+});
+
 test("a saved SSH key is shown by type and fingerprint, never as text", async ({ app }) => {
   const key = generateSshKey("Ed25519", { passphrase: KEY_PASSPHRASE });
   await openNewConnection(app);

@@ -3,7 +3,11 @@ import { type StoreApi, createStore } from "zustand/vanilla";
 import { DEFAULT_DATABASE_COUNT } from "config/limits";
 import { toError } from "helpers/AppError";
 import { i18n } from "i18n/i18n";
-import type { Connection, ConnectionSettings } from "services/connections/connection";
+import {
+  type Connection,
+  type ConnectionSettings,
+  hasSameServer,
+} from "services/connections/connection";
 import { type ConnectionDraft, DraftBuilder } from "services/editor/DraftBuilder";
 import { InvalidFieldError } from "services/editor/InvalidFieldError";
 import type { ConnectionFormValues } from "services/editor/connectionForm";
@@ -37,16 +41,13 @@ const NO_ACTIVITY: EditorActivity = {
   error: undefined,
 };
 
-const getServerKey = ({ host, port, sshHost, sshPort }: ConnectionSettings): string =>
-  JSON.stringify([host, port, sshHost, sshPort]);
-
 /** Tests and saves the form of `previous`, or of a new connection when it is undefined. */
 export const createConnectionEditorStore = (
   { adapters, repository, openTransport, saveConnection }: AppStores,
   previous: Connection | undefined,
 ): ConnectionEditorStore => {
   const draftBuilder = new DraftBuilder(adapters.crypto, repository, previous);
-  const testedDatabaseCounts = new Map<string, number>();
+  const testedServers: { settings: ConnectionSettings; databaseCount: number }[] = [];
   let controller = new AbortController();
 
   const checkDatabaseLimit = (settings: ConnectionSettings): void => {
@@ -54,7 +55,9 @@ export const createConnectionEditorStore = (
       DEFAULT_DATABASE_COUNT,
       previous?.databaseCount ?? 0,
       (previous?.dbIndex ?? 0) + 1,
-      testedDatabaseCounts.get(getServerKey(settings)) ?? 0,
+      ...testedServers
+        .filter((tested) => hasSameServer(tested.settings, settings))
+        .map((tested) => tested.databaseCount),
     );
     if (settings.dbIndex >= databaseCount) {
       const userText = i18n.t("editor.errors.databaseLimit", { maximum: databaseCount - 1 });
@@ -113,7 +116,7 @@ export const createConnectionEditorStore = (
       if (report.state === "passed") {
         // Where CONFIG GET is denied, the test still proves that this DB exists.
         const databaseCount = report.databaseCount ?? settings.dbIndex + 1;
-        testedDatabaseCounts.set(getServerKey(settings), databaseCount);
+        testedServers.push({ settings, databaseCount });
       }
       onProgress(report);
     };

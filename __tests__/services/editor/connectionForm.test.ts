@@ -21,6 +21,8 @@ const getInvalidFields = (changes: Changes) =>
 
 it.each<[string, Changes]>([
   ["a name of 60 emoji", { name: "🔑".repeat(60) }],
+  ["a URL without credentials as the name", { name: "redis://cache" }],
+  ["an email address as the username", { username: "ops@example.com" }],
   ["port 1", { port: "1" }],
   ["port 65535", { port: "65535" }],
   ["an IPv6 host with a zone", { host: "fe80::1%en0" }],
@@ -36,6 +38,9 @@ it.each<[string, Changes]>([
   ["name", { name: "  " }],
   ["name", { name: "x".repeat(61) }],
   ["name", { name: " staging " }],
+  ["name", { name: "rediss://app:pw@cache" }],
+  ["name", { name: "redis-cli -h cache -a pw" }],
+  ["username", { username: "redis://app:pw@cache" }],
   ["host", { host: " " }],
   ["host", { host: "two words" }],
   ["host", { host: "cache:port" }],

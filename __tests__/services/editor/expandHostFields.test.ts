@@ -1,5 +1,5 @@
 import { type ConnectionFormValues, getInitialFormValues } from "services/editor/connectionForm";
-import { expandHostFields } from "services/editor/expandHostFields";
+import { applyUrlFields, expandHostFields } from "services/editor/expandHostFields";
 
 const expandValues = (values: Partial<ConnectionFormValues>) =>
   expandHostFields({ ...getInitialFormValues(), ...values });
@@ -7,6 +7,7 @@ const expandValues = (values: Partial<ConnectionFormValues>) =>
 it.each([
   [" cache.example.com ", "cache.example.com", "1234"],
   ['"cache.example.com:6380"\n', "cache.example.com", "6380"],
+  ["\u202acache.example.com\u200b", "cache.example.com", "1234"],
   ["::1", "::1", "1234"],
   ["2001:db8::6379", "2001:db8::6379", "1234"],
   ["[::1]", "::1", "1234"],
@@ -21,6 +22,7 @@ it.each([
   ["ssh://deploy@[::1]:2222/", "deploy", "::1", "2222"],
   ["ssh -p 2222 deploy@bastion\n", "deploy", "bastion", "2222"],
   ["ssh deploy@bastion -p2222", "deploy", "bastion", "2222"],
+  ['ssh -i "my key.pem" deploy@bastion', "deploy", "bastion", "22"],
   ["ssh.example.com", "me", "ssh.example.com", "22"],
 ])("splits the SSH host %j", (text, sshUser, sshHost, sshPort) => {
   expect(expandValues({ sshHost: text, sshUser: "me" })).toMatchObject({
@@ -44,8 +46,17 @@ it("replaces the whole previous login with that of a URL", () => {
   });
 });
 
+it("leaves TLS on for a redis:// URL", () => {
+  expect(expandValues({ tlsEnabled: true, host: "redis://:pw@cache" }).tlsEnabled).toBe(true);
+});
+
 it("names an unnamed connection after the URL's host", () => {
   expect(expandValues({ host: "redis://:pw@cache" }).name).toBe("cache");
+});
+
+it("renames a connection that was named after its previous host", () => {
+  const values = expandValues({ host: "redis://staging" });
+  expect(applyUrlFields(values, { ...values, host: "production" }).name).toBe("production");
 });
 
 it("keeps a typed name", () => {

@@ -32,6 +32,9 @@ describe("a URL", () => {
     ["REDISS://host", { tlsEnabled: true }],
     ["valkeys://host", { tlsEnabled: true }],
     ["redis://host?ssl=true", { tlsEnabled: true }],
+    ["redis://host?useSSL=yes", { tlsEnabled: true }],
+    ["<redis://host?tls=true>", { tlsEnabled: true }],
+    ["redis://host?ssl=False", {}],
     ["redis://host?db=3&password=p%40ss", { dbIndex: "3", password: "p@ss" }],
   ])("fills every field from %s", (text, expected) => {
     expect(parseConnectionUrl(text)).toEqual({ fields: { ...PLAIN_FIELDS, ...expected } });
@@ -80,6 +83,9 @@ describe("a URL", () => {
     ["redis://host:70000", "invalidAddress"],
     ["redis://host/cache", "invalidDatabase"],
     ["redis://host?password=p@ss", "ambiguousUrl"],
+    ["REDIS_URL=redis://:pw@host ADMIN=ops@example.com", "ambiguousUrl"],
+    ['{"url":"redis://host:6380/1","owner":"ops@example.com"}', "ambiguousUrl"],
+    ["redis://:pw@first,redis://:pw@second", "ambiguousUrl"],
   ])("%s has the problem %s", (text, problem) => {
     expect(parseConnectionUrl(text)).toEqual({ problem });
   });
@@ -97,6 +103,32 @@ describe("a redis-cli command", () => {
     ],
   ])("fills every field from %j", (text, expected) => {
     expect(parseConnectionUrl(text)).toEqual({ fields: { ...PLAIN_FIELDS, ...expected } });
+  });
+
+  it.each([
+    "`redis-cli -h host --tls`",
+    '"docker exec cache redis-cli -h host --tls"',
+    "redis-cli -h host --tls;",
+    "redis-cli —tls -h host",
+  ])("switches TLS on in %j", (text) => {
+    expect(parseConnectionUrl(text)).toEqual({ fields: { ...PLAIN_FIELDS, tlsEnabled: true } });
+  });
+
+  it("keeps its closing quote out of the password", () => {
+    expect(parseConnectionUrl("Run `redis-cli -h host -a pw` first")).toEqual({
+      fields: { ...PLAIN_FIELDS, password: "pw" },
+    });
+  });
+
+  it.each(["redis-cli -h host --scan | head -n 20", "redis-cli -h host\nredis-cli -h other -a pw"])(
+    "takes no option from the next command in %j",
+    (text) => {
+      expect(parseConnectionUrl(text)).toEqual({ fields: PLAIN_FIELDS });
+    },
+  );
+
+  it("is refused when its host has credentials", () => {
+    expect(parseConnectionUrl("redis-cli -h app:pw@host")).toEqual({ problem: "invalidAddress" });
   });
 });
 

@@ -8,7 +8,7 @@ import {
   MAX_CONNECTION_NAME_LENGTH,
 } from "services/connections/connection";
 import { isValidHost } from "services/editor/parseAddress";
-import { parseConnectionUrl } from "services/editor/parseConnectionUrl";
+import { containsCredentials, parseConnectionUrl } from "services/editor/parseConnectionUrl";
 import { DEFAULT_SSH_PORT } from "services/transport/sshTunnel";
 
 const MAX_PORT = 65_535;
@@ -51,6 +51,10 @@ export const CONNECTION_FIELDS: readonly ConnectionField[] = fieldsSchema.keyof(
 
 /** The user text for each invalid field. A valid field is absent or undefined. */
 type FieldMessages = Partial<Record<ConnectionField, string | undefined>>;
+
+/** For a free-text field, which is stored unencrypted and exported. */
+const validateNoCredentials = (text: string): string | undefined =>
+  containsCredentials(text) ? i18n.t("editor.errors.containsCredentials") : undefined;
 
 const validateName = (name: string, takenNames: readonly string[]): string | undefined => {
   if (name === "") {
@@ -122,9 +126,10 @@ const validateSshFields = (values: ConnectionFormValues): FieldMessages => {
 export const createConnectionFormSchema = (takenNames: readonly string[]): typeof fieldsSchema =>
   fieldsSchema.superRefine((values, context) => {
     const messages: FieldMessages = {
-      name: validateName(values.name, takenNames),
+      name: validateNoCredentials(values.name) ?? validateName(values.name, takenNames),
       host: validateRedisHost(values.host),
       port: validatePort(values.port),
+      username: validateNoCredentials(values.username),
       dbIndex: validateDatabaseIndex(values.dbIndex),
       ...(values.tlsEnabled && validateTlsFields(values)),
       ...(values.sshEnabled && validateSshFields(values)),

@@ -3,15 +3,24 @@ import type { ConnectionFormValues } from "services/editor/connectionForm";
 import { parseAddress, parseSshAddress } from "services/editor/parseAddress";
 import { type UrlFields, parseConnectionUrl } from "services/editor/parseConnectionUrl";
 
-/** Returns `values` with the whole login replaced by `fields`. An empty name becomes the host. */
+const getDefaultName = (host: string): string => host.slice(0, MAX_CONNECTION_NAME_LENGTH);
+
+const hasCustomName = ({ name, host }: ConnectionFormValues): boolean =>
+  name !== "" && name !== getDefaultName(host);
+
+/**
+ * Returns `values` with the whole login replaced by `fields`. TLS is never switched off, because
+ * providers also give `redis://` URLs for servers that use it.
+ */
 export const applyUrlFields = (
   values: ConnectionFormValues,
   fields: UrlFields,
 ): ConnectionFormValues => ({
   ...values,
   ...fields,
-  name: values.name || fields.host.slice(0, MAX_CONNECTION_NAME_LENGTH),
+  name: hasCustomName(values) ? values.name : getDefaultName(fields.host),
   keepsPassword: false,
+  tlsEnabled: values.tlsEnabled || fields.tlsEnabled,
 });
 
 const expandRedisHost = (values: ConnectionFormValues): ConnectionFormValues => {

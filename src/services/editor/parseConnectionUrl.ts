@@ -1,6 +1,7 @@
 import { URL } from "whatwg-url-minimum";
 
 import { DEFAULT_CONNECTION_SETTINGS } from "services/connections/connection";
+import { getCliArguments } from "services/editor/getCliArguments";
 import { isValidHost, parseAddress } from "services/editor/parseAddress";
 
 /** The form fields that a URL defines. */
@@ -33,9 +34,12 @@ const DEFAULT_FIELDS: UrlFields = {
  */
 const REDIS_URL = /(?:redis|valkey)(s?):\/\/(?:(.*)@)?([^\s"'`“”‘’,;]*)/i;
 const QUERY_PARAMETER = /\?\w+=/;
-const CLI_COMMAND = /(?:^|[\s/"'`])(?:redis|valkey)-cli\s/;
-const SHELL_WORD = /(?:"[^"]*"|'[^']*'|\S)+/g;
-const QUOTED_TEXT = /"([^"]*)"|'([^']*)'/g;
+/** Matches credentials in which a URL may already have ended, so the last `@` is in other text. */
+const COMPLETE_ADDRESS = /(?:^|@)(?:[\w.-]+|\[[^\]]+\])(?::\d+)?(?:\/\d*)?[\s"'`“”‘’,;]/;
+const TLS_PARAMETER_NAME = /^(use_?)?(ssl|tls)$/i;
+const FALSE_VALUE = /^(false|0|no|off)$/i;
+/** Also as prose has it: with `--` turned into a dash, or with punctuation after it. */
+const TLS_OPTION = /^(--|[–—])tls\W*$/;
 
 const CLI_OPTION_FIELDS = new Map<string, Exclude<keyof UrlFields, "tlsEnabled">>([
   ["-h", "host"],
@@ -70,7 +74,7 @@ const parseUrl = (text: string): UrlResult => {
     return { problem: "unsupportedScheme" };
   }
   const [, tlsSuffix, userInfo = "", location = ""] = match;
-  if (QUERY_PARAMETER.test(userInfo)) {
+  if (QUERY_PARAMETER.test(userInfo) || COMPLETE_ADDRESS.test(userInfo)) {
     return { problem: "ambiguousUrl" };
   }
   const url = URL.parse(`redis://${location}`);
@@ -85,7 +89,9 @@ const parseUrl = (text: string): UrlResult => {
   }
 
   const { username, password } = splitUserInfo(userInfo);
-  const hasTlsParameter = ["ssl", "tls"].some((name) => /^(true|1)$/i.test(getParameter(name)));
+  const hasTlsParameter = Array.from<[string, string]>(url.searchParams).some(
+    ([name, value]) => TLS_PARAMETER_NAME.test(name) && !FALSE_VALUE.test(value),
+  );
   return {
     fields: {
       host,
@@ -98,8 +104,7 @@ const parseUrl = (text: string): UrlResult => {
   };
 };
 
-const parseCliArguments = (text: string): UrlResult => {
-  const words = (text.match(SHELL_WORD) ?? []).map((word) => word.replace(QUOTED_TEXT, "$1$2"));
+const parseCliArguments = (words: readonly string[]): UrlResult => {
   const getOption = (name: string): string | undefined =>
     words.includes(name) ? words[words.indexOf(name) + 1] : undefined;
 
@@ -109,18 +114,25 @@ const parseCliArguments = (text: string): UrlResult => {
     return result;
   }
   const fields = { ...result.fields };
-  fields.tlsEnabled ||= words.includes("--tls");
+  fields.tlsEnabled ||= words.some((word) => TLS_OPTION.test(word));
   for (const [name, field] of CLI_OPTION_FIELDS) {
     fields[field] = getOption(name) ?? fields[field];
   }
-  return { fields };
+  return isValidHost(fields.host) ? { fields } : { problem: "invalidAddress" };
 };
 
 /** Reads a Redis URL or a redis-cli command. Returns undefined when `text` is neither. */
 export const parseConnectionUrl = (text: string): UrlResult | undefined => {
-  const command = CLI_COMMAND.exec(text);
-  if (command) {
-    return parseCliArguments(text.slice(command.index + command[0].length));
+  const cliArguments = getCliArguments(text);
+  if (cliArguments) {
+    return parseCliArguments(cliArguments);
   }
   return text.includes("://") ? parseUrl(text) : undefined;
+};
+
+/** Returns whether `text` has a URL with credentials, or a redis-cli command with a password. */
+export const containsCredentials = (text: string): boolean => {
+  const result = parseConnectionUrl(text);
+  const hasPassword = result !== undefined && "fields" in result && result.fields.password !== "";
+  return hasPassword || /:\/\/.*@/.test(text);
 };

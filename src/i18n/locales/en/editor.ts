@@ -91,6 +91,7 @@ export const editor = {
     nameRequired: "Enter a name.",
     nameTooLong: "Use {{limit}} characters or fewer.",
     nameTaken: "Another connection has this name.",
+    containsCredentials: "This field isn’t encrypted. Paste the URL into Host.",
     hostRequired: "Enter a host.",
     invalidHost: "Enter a host name or an IP address.",
     range: "Use {{minimum}} to {{maximum}}.",
@@ -109,6 +110,7 @@ export const editor = {
     unsupportedScheme: "Use a URL that starts with redis:// or rediss://.",
     invalidAddress: "The URL’s host or port isn’t valid.",
     invalidDatabase: "The URL’s path must be a DB index, such as /0.",
-    ambiguousUrl: "The URL has an unescaped ? or @. In a password, write them as %3F and %40.",
+    ambiguousUrl:
+      "The URL’s host is unclear. Paste only the URL, and write ? and @ in a password as %3F and %40.",
   },
 } as const;

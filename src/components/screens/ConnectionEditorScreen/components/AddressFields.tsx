@@ -7,6 +7,7 @@ import {
   useConnectionForm,
 } from "components/screens/ConnectionEditorScreen/hooks/useConnectionForm";
 import { expandHostFields } from "services/editor/expandHostFields";
+import { isPaste } from "services/editor/isPaste";
 
 import { FormTextField } from "./FormFields";
 
@@ -28,7 +29,7 @@ export const AddressFields = ({ hostField, portField }: AddressFieldsProps): Rea
   };
 
   const changeHost = (text: string): void => {
-    const isPasted = text.length - form.getValues(hostField).length > 1;
+    const isPasted = isPaste(form.getValues(hostField), text);
     const shouldValidate = form.getFieldState(hostField).invalid;
     form.setValue(hostField, text, { shouldDirty: true, shouldValidate });
     if (isPasted) {

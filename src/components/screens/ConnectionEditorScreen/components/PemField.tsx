@@ -12,6 +12,7 @@ import { IconButton } from "components/ui/IconButton";
 import { useAppStores } from "hooks/useAppStores";
 import { useAsyncAction } from "hooks/useAsyncAction";
 import { useToast } from "hooks/useToast";
+import { isPaste } from "services/editor/isPaste";
 
 import { FormTextField } from "./FormFields";
 
@@ -71,6 +72,8 @@ export const PemField = ({ name, hint }: PemFieldProps): ReactElement => {
       }
       {...(blockCount > 0 && {
         value: "",
+        // A stray keystroke must not replace the hidden text.
+        onChangeText: (newText: string) => isPaste("", newText) && replaceText(newText),
         placeholder: t(`editor.pasted.${kind}`, { count: blockCount }),
         leading: (
           <View className="self-start pt-3.5">

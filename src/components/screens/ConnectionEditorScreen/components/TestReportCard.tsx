@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
+import { summarizeTestReport } from "components/screens/ConnectionEditorScreen/summarizeTestReport";
 import { Icon } from "components/ui/Icon";
 import { Text } from "components/ui/Text";
 import { useAnnouncement } from "components/ui/useAnnouncement";
@@ -67,8 +68,7 @@ export const TestReportCard = ({ report }: { report: TestReport }): ReactElement
   const currentStep = report.steps.find((step) => step.durationMs === undefined);
   const errorText = report.error && describeError(report.error);
   const stateText = t(`editor.test.states.${report.state}`);
-  const resultText = errorText ? `${stateText}. ${errorText.title}` : stateText;
-  useAnnouncement(report.state === "running" ? undefined : resultText);
+  useAnnouncement(report.state === "running" ? undefined : summarizeTestReport(report));
 
   const getStepState = (step: TestStep): StepState => {
     if (step.durationMs !== undefined) {
