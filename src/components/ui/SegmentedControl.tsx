@@ -27,7 +27,7 @@ export const SegmentedControl = <Value extends string>({
           role="radio"
           aria-label={option.label}
           aria-checked={isSelected}
-          onPress={() => onChange(option.value)}
+          onPress={() => !isSelected && onChange(option.value)}
           className="min-h-11 flex-1 p-1 active:opacity-60"
         >
           <View

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { getDefaultFormat } from "components/ValueViewer/valueFormat";
 import { ScoreField } from "components/keyEditing/ScoreField";
@@ -13,7 +13,6 @@ import {
 } from "components/screens/KeyEditorScreen/hooks/useValueEditor";
 import { Button } from "components/ui/Button";
 import { SegmentedControl } from "components/ui/SegmentedControl";
-import { TextField } from "components/ui/TextField";
 import { useCopyText } from "hooks/useCopyText";
 import { useIsConnected } from "hooks/useSession";
 import { i18n } from "i18n/i18n";
@@ -22,6 +21,7 @@ import type { EditTarget } from "services/keyEditing/keyWrites";
 
 import { ConflictView } from "./ConflictView";
 import { EditorErrorBanner, EditorHeader, EditorSubject } from "./EditorParts";
+import { PagedValueField } from "./PagedValueField";
 
 const TEXT_MODES = ["plain", "escaped"] as const;
 const JSON_MODES = ["plain", "json", "escaped"] as const;
@@ -91,18 +91,11 @@ export const ValueEditor = (props: ValueEditorOptions): ReactElement => {
                   value={mode}
                   onChange={editor.changeMode}
                 />
-                {/* Absolute, so that long text scrolls in the input instead of growing it. */}
-                <View className="min-h-36 grow">
-                  <TextField
-                    label={t("keyDetail.form.value")}
-                    labelPosition="hidden"
-                    multiline
-                    height="fill"
-                    hint={mode === "plain" ? undefined : t(`keyDetail.editor.hints.${mode}`)}
-                    className="absolute inset-0"
-                    {...inputProps}
-                  />
-                </View>
+                <PagedValueField
+                  key={mode}
+                  hint={mode === "plain" ? undefined : t(`keyDetail.editor.hints.${mode}`)}
+                  {...inputProps}
+                />
               </>
             )}
           </ScrollView>
