@@ -15,7 +15,7 @@ const screenshotProjects = (["dark", "light"] as const).flatMap((colorScheme) =>
   })),
 );
 
-export default defineConfig({
+export default defineConfig<{ fontScale: number }>({
   forbidOnly: true,
   workers: 2,
   timeout: 90_000,
@@ -34,6 +34,11 @@ export default defineConfig({
     { name: "e2e", testDir: "__tests__/e2e" },
     { name: "timings", testDir: "benchmarks", testMatch: "*.timing.ts", timeout: 300_000 },
     ...screenshotProjects,
+    {
+      name: "screenshots-large-text",
+      testDir: "__tests__/screenshots",
+      use: { colorScheme: "light", deviceScaleFactor: 2, fontScale: 1.3 },
+    },
   ],
   webServer: {
     command: "npm run dev:preview",

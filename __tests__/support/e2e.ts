@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { test as baseTest, expect } from "@playwright/test";
+import { type Page, test as baseTest, expect } from "@playwright/test";
 
 import { AppDriver } from "__tests__/support/AppDriver";
 import { type FaultProxy, startFaultProxy } from "dev/servers/faultProxy";
@@ -11,6 +11,8 @@ interface Fixtures {
   /** A new, empty server for each test. Configure it with `test.use({ serverArguments })`. */
   server: RedisServer;
   serverArguments: string[];
+  /** Enlarges text as the phone's font size setting does. */
+  fontScale: number;
   /** A second client of `server`, to arrange and to check its data. */
   redis: RedisClient;
   /** A proxy to `server`. Connect the app to it to cut, stall or slow the link. */
@@ -34,10 +36,26 @@ const AXE_RULES = [
   "svg-img-alt",
 ];
 
+/** Scales the pixel sizes of the text classes in the stylesheet, and of the inputs. */
+const scaleFonts = (page: Page, fontScale: number) =>
+  page.route("/styles.css", async (route) => {
+    const css = (await (await route.fetch()).text()).replace(
+      /(font-size|line-height): ([\d.]+)px/g,
+      (_match, property: string, size: string) => `${property}: ${Number(size) * fontScale}px`,
+    );
+    const inputCss = `input, textarea { font-size: ${14 * fontScale}px !important }`;
+    await route.fulfill({ contentType: "text/css", body: css + inputCss });
+  });
+
 export const test = baseTest.extend<Fixtures>({
   serverArguments: [[], { option: true }],
 
-  app: async ({ page }, provide) => {
+  fontScale: [1, { option: true }],
+
+  app: async ({ page, fontScale }, provide) => {
+    if (fontScale !== 1) {
+      await scaleFonts(page, fontScale);
+    }
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => pageErrors.push(error));
     await provide(new AppDriver(page));
