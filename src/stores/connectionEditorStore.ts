@@ -34,6 +34,12 @@ export interface ConnectionEditorState extends EditorActivity {
 
 export type ConnectionEditorStore = StoreApi<ConnectionEditorState>;
 
+/** A server whose DB count a session or a test has established. */
+interface KnownServer {
+  settings: ConnectionSettings;
+  databaseCount: number;
+}
+
 const NO_ACTIVITY: EditorActivity = {
   runningAction: undefined,
   decryptionProgress: undefined,
@@ -47,17 +53,18 @@ export const createConnectionEditorStore = (
   previous: Connection | undefined,
 ): ConnectionEditorStore => {
   const draftBuilder = new DraftBuilder(adapters.crypto, repository, previous);
-  const testedServers: { settings: ConnectionSettings; databaseCount: number }[] = [];
+  const knownServers: KnownServer[] = previous?.databaseCount
+    ? [{ settings: previous, databaseCount: previous.databaseCount }]
+    : [];
   let controller = new AbortController();
 
   const checkDatabaseLimit = (settings: ConnectionSettings): void => {
     const databaseCount = Math.max(
       DEFAULT_DATABASE_COUNT,
-      previous?.databaseCount ?? 0,
       (previous?.dbIndex ?? 0) + 1,
-      ...testedServers
-        .filter((tested) => hasSameServer(tested.settings, settings))
-        .map((tested) => tested.databaseCount),
+      ...knownServers
+        .filter((server) => hasSameServer(server.settings, settings))
+        .map((server) => server.databaseCount),
     );
     if (settings.dbIndex >= databaseCount) {
       const userText = i18n.t("editor.errors.databaseLimit", { maximum: databaseCount - 1 });
@@ -116,7 +123,7 @@ export const createConnectionEditorStore = (
       if (report.state === "passed") {
         // Where CONFIG GET is denied, the test still proves that this DB exists.
         const databaseCount = report.databaseCount ?? settings.dbIndex + 1;
-        testedServers.push({ settings, databaseCount });
+        knownServers.push({ settings, databaseCount });
       }
       onProgress(report);
     };

@@ -144,6 +144,15 @@ describe("the DB index", () => {
     expect(await editor.saveForm({ dbIndex: "15" })).toBe(true);
   });
 
+  it.each([
+    ["cache", true],
+    ["other", false],
+  ])("uses the saved DB count of cache for the host %s: %s", async (host, expected) => {
+    const connection = await context.app.addConnection({ host: "cache" });
+    const editor = openEditor({ ...connection, databaseCount: 32 });
+    expect(await editor.saveForm({ host, dbIndex: "20" })).toBe(expected);
+  });
+
   it("may keep its saved value above 15", async () => {
     const connection = await context.app.addConnection({ host: "cache", dbIndex: 20 });
     expect(await openEditor(connection).saveForm({ name: "Renamed" })).toBe(true);
