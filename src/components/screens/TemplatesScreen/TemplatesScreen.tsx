@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { RecordFallback } from "components/RecordFallback";
 import { Footer } from "components/layout/Footer";
 import { SafeArea } from "components/layout/Screen";
 import { ScreenHeader } from "components/layout/ScreenHeader";
 import { Button } from "components/ui/Button";
-import { EmptyState, ErrorState } from "components/ui/EmptyState";
-import { SkeletonRows } from "components/ui/SkeletonRows";
+import { EmptyState } from "components/ui/EmptyState";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { useAppStores } from "hooks/useAppStores";
 import { useSessionStores } from "hooks/useSession";
@@ -52,19 +52,8 @@ const TemplateList = (): ReactElement => {
   const { t } = useTranslation();
   const { value: templates, isLoading, loadError, load } = useStore(useAppStores().templates);
 
-  if (isLoading) {
-    return (
-      <View className="px-page">
-        <SkeletonRows rowCount={4} />
-      </View>
-    );
-  }
-  if (loadError) {
-    return (
-      <ErrorState error={loadError}>
-        <Button label={t("common.retry")} onPress={() => void load()} />
-      </ErrorState>
-    );
+  if (isLoading || loadError) {
+    return <RecordFallback loadError={loadError} load={load} />;
   }
   return (
     <>

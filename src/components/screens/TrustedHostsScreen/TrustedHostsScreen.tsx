@@ -2,14 +2,12 @@ import { FlashList } from "@shopify/flash-list";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { RecordFallback } from "components/RecordFallback";
 import { Screen } from "components/layout/Screen";
 import { ScreenHeader } from "components/layout/ScreenHeader";
-import { Button } from "components/ui/Button";
-import { EmptyState, ErrorState } from "components/ui/EmptyState";
-import { SkeletonRows } from "components/ui/SkeletonRows";
+import { EmptyState } from "components/ui/EmptyState";
 import { Text } from "components/ui/Text";
 import { formatAddress } from "helpers/format";
 import { useAppStores } from "hooks/useAppStores";
@@ -20,19 +18,8 @@ const TrustedHostList = (): ReactElement => {
   const { t } = useTranslation();
   const { value: trustedHosts, isLoading, loadError, load } = useStore(useAppStores().hostKeys);
 
-  if (isLoading) {
-    return (
-      <View className="shrink px-page">
-        <SkeletonRows rowCount={3} />
-      </View>
-    );
-  }
-  if (loadError) {
-    return (
-      <ErrorState error={loadError}>
-        <Button label={t("common.retry")} onPress={() => void load()} />
-      </ErrorState>
-    );
+  if (isLoading || loadError) {
+    return <RecordFallback loadError={loadError} load={load} />;
   }
   if (trustedHosts.length === 0) {
     return (
