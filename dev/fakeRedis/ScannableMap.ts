@@ -1,4 +1,4 @@
-import { compileGlob } from "dev/fakeRedis/glob";
+import { matchesPattern } from "redis/keyPattern";
 
 const DEFAULT_SCAN_COUNT = 10;
 
@@ -40,7 +40,7 @@ export class ScannableMap<Value> {
 
   /** Examines COUNT entries from `cursor`, and returns the next cursor and those that MATCH. */
   scan(cursor: string, options: Map<string, string>): [string, [string, Value][]] {
-    const glob = compileGlob(options.get("MATCH") ?? "*");
+    const pattern = options.get("MATCH") ?? "*";
     const startPosition = Number(cursor);
     const entries: [string, Value][] = [];
     let remainingCount = Number(options.get("COUNT") ?? DEFAULT_SCAN_COUNT);
@@ -52,7 +52,7 @@ export class ScannableMap<Value> {
         return [String(position), entries];
       }
       remainingCount -= 1;
-      if (glob.test(name)) {
+      if (matchesPattern(pattern, name)) {
         entries.push([name, value]);
       }
     }

@@ -1,8 +1,8 @@
 import type { KeyEntry } from "dev/fakeRedis/Database";
 import { ScannableMap } from "dev/fakeRedis/ScannableMap";
-import { compileGlob } from "dev/fakeRedis/glob";
 import { OK, createError, createStatus } from "dev/fakeRedis/replies";
 import type { CommandContext, CommandTable } from "dev/fakeRedis/serverState";
+import { matchesPattern } from "redis/keyPattern";
 
 const KEY_OVERHEAD_BYTE_COUNT = 56;
 const ELEMENT_OVERHEAD_BYTE_COUNT = 8;
@@ -81,8 +81,10 @@ export const KEY_COMMANDS: CommandTable = {
   },
   RENAMENX: (context) => Number(renameKey(context, false)),
   KEYS: ({ database, args }) => {
-    const glob = compileGlob(args.read());
-    return database.getLiveEntries().flatMap(([key]) => (glob.test(key) ? [key] : []));
+    const pattern = args.read();
+    return database
+      .getLiveEntries()
+      .flatMap(([key]) => (matchesPattern(pattern, key) ? [key] : []));
   },
   RANDOMKEY: ({ database }) => {
     const entries = database.getLiveEntries();

@@ -1,6 +1,6 @@
-import { compileGlob } from "dev/fakeRedis/glob";
 import type { FakeReply } from "dev/fakeRedis/replies";
 import type { ClientState, CommandContext, CommandTable } from "dev/fakeRedis/serverState";
+import { matchesPattern } from "redis/keyPattern";
 
 export const getSubscriptionCount = ({ channels, patterns }: ClientState): number =>
   channels.size + patterns.size;
@@ -40,7 +40,7 @@ export const PUBLISH_COMMANDS: CommandTable = {
       const messages = [
         ...(channels.has(channel) ? [["message", channel, payload]] : []),
         ...[...patterns]
-          .filter((pattern) => compileGlob(pattern).test(channel))
+          .filter((pattern) => matchesPattern(pattern, channel))
           .map((pattern) => ["pmessage", pattern, channel, payload]),
       ];
       messages.forEach(pushReply);

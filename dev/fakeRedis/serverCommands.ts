@@ -1,8 +1,8 @@
-import { compileGlob } from "dev/fakeRedis/glob";
 import { formatInfo } from "dev/fakeRedis/info";
 import { getSubscriptionCount } from "dev/fakeRedis/pubSubCommands";
 import { OK, createError, createStatus } from "dev/fakeRedis/replies";
 import type { CommandTable } from "dev/fakeRedis/serverState";
+import { matchesPattern } from "redis/keyPattern";
 
 const DEFAULT_USERNAME = "default";
 
@@ -47,7 +47,7 @@ export const SERVER_COMMANDS: CommandTable = {
     return OK;
   },
   "CONFIG GET": ({ server, args }) =>
-    compileGlob(args.read().toLowerCase()).test("databases")
+    matchesPattern(args.read().toLowerCase(), "databases")
       ? ["databases", String(server.databases.length)]
       : [],
 };

@@ -1,5 +1,3 @@
-import type { ByteString } from "helpers/bytes";
-
 /** A character class, which the server also accepts unclosed, an escape, or one byte. */
 const PATTERN_TOKEN = /\[\^?(?:\\[^]|[^\]]-[^]|[^\]])*\]?|\\[^]|[^]/g;
 const CLASS_MEMBER = /\\([^])|([^\]])-([^])|([^\]])/g;
@@ -21,8 +19,11 @@ const matchesClass = (token: string, byte: string): boolean => {
 const matchesToken = (token: string, byte: string): boolean =>
   token.startsWith("[") ? matchesClass(token, byte) : token === "?" || token.endsWith(byte);
 
-/** Returns whether SCAN MATCH `pattern` would return `name`. It backtracks only to the last `*`. */
-export const matchesPattern = (pattern: ByteString, name: ByteString): boolean => {
+/**
+ * Returns whether SCAN MATCH `pattern` would return `name`. Both have one character per byte.
+ * It backtracks only to the last `*`.
+ */
+export const matchesPattern = (pattern: string, name: string): boolean => {
   const tokens: string[] = pattern.match(PATTERN_TOKEN) ?? [];
   let tokenIndex = 0;
   let byteIndex = 0;
