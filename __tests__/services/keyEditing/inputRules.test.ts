@@ -5,6 +5,8 @@ describe("parseTtlInput", () => {
     ["1", "s", 1],
     [" 90 ", "min", 5400],
     ["2", "h", 7200],
+    ["٦٠", "s", 60],
+    ["१९", "s", 19],
     ["24855", "d", 2_147_472_000],
     ["2147483647", "s", 2_147_483_647],
   ] as const)("reads %p %s as %d seconds", (amount, unit, expectedSeconds) => {
@@ -31,6 +33,7 @@ describe("parseScoreInput", () => {
     ["-2.5", -2.5],
     ["−3", -3],
     [".5", 0.5],
+    ["۱۲٫۵", 12.5],
     ["1e+21", 1e21],
     ["1447852714123", 1_447_852_714_123],
   ])("reads %p as %d", (text, expectedScore) => {

@@ -4,6 +4,7 @@ import { type EditableText, fromEditableText } from "helpers/value/editableText"
 import { describeError } from "i18n/describeError";
 import { i18n } from "i18n/i18n";
 import { MAX_TTL_SECONDS } from "redis/commands/keyActions";
+import { isLiteralPattern } from "redis/keyPattern";
 
 /** The value that typed text denotes, or the user text to show beside its input. */
 export type ParseResult<Value> =
@@ -22,14 +23,28 @@ const SECONDS_PER_UNIT: Record<TtlUnit, number> = { s: 1, min: 60, h: 3600, d: 8
 
 const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const NUMBER_WITH_THOUSANDS_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
-const GLOB_SYNTAX = /[*?[\\]/;
+/** The digit 0 of the Arabic, Persian, Devanagari, Bengali and full-width keypads. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
+
+/** A numeric keypad types only the digits and separators of its own language. */
+const toAsciiNumber = (text: string): string =>
+  text
+    .trim()
+    .replace(/[−–]/g, "-")
+    .replace(/٫/g, ".")
+    .replace(/[^ -~]/g, (character) => {
+      const codePoint = character.charCodeAt(0);
+      const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
+      return zero === undefined ? character : String(codePoint - zero);
+    });
 
 /** Returns the TTL in seconds. */
 export const parseTtlInput = ({ amount, unit }: TtlInput): ParseResult<number> => {
   const maxAmount = Math.floor(MAX_TTL_SECONDS / SECONDS_PER_UNIT[unit]);
-  const isValid = /^\d+$/.test(amount.trim()) && Number(amount) >= 1 && Number(amount) <= maxAmount;
+  const digits = toAsciiNumber(amount);
+  const isValid = /^\d+$/.test(digits) && Number(digits) >= 1 && Number(digits) <= maxAmount;
   return isValid
-    ? { value: Number(amount) * SECONDS_PER_UNIT[unit] }
+    ? { value: Number(digits) * SECONDS_PER_UNIT[unit] }
     : { error: i18n.t("keyDetail.inputErrors.ttl", { maxAmount }) };
 };
 
@@ -38,7 +53,7 @@ export const parseTtlInput = ({ amount, unit }: TtlInput): ParseResult<number> =
  * "1,500" is refused unless `locale`, by default the device's, writes a decimal comma.
  */
 export const parseScoreInput = (text: string, locale?: string): ParseResult<number> => {
-  const asciiText = text.trim().replace(/[−–]/g, "-");
+  const asciiText = toAsciiNumber(text);
   const hasDecimalComma = new Intl.NumberFormat(locale).format(1.5).includes(",");
   if (!hasDecimalComma && NUMBER_WITH_THOUSANDS_COMMA.test(asciiText)) {
     return { error: i18n.t("keyDetail.inputErrors.ambiguousScore") };
@@ -74,5 +89,5 @@ export const toFilterPattern = (text: string): ByteString | undefined => {
   if (text === "") {
     return undefined;
   }
-  return encodeUtf8(GLOB_SYNTAX.test(text) ? text : `*${text}*`);
+  return encodeUtf8(isLiteralPattern(text) ? `*${text}*` : text);
 };
