@@ -2,7 +2,6 @@ import type { ByteString } from "helpers/bytes";
 import type { Command, CommandSender } from "redis/command";
 import { createTypeError } from "redis/commands/WriteError";
 import type { AnyCollection, CollectionQuery } from "redis/commands/collection";
-import { PTTL_OF_MISSING_KEY } from "redis/commands/keyActions";
 import { isKeyType } from "redis/commands/keyTypes";
 import {
   appendPageReplies,
@@ -10,8 +9,9 @@ import {
   createUnloadedCollection,
   loadNextPage,
 } from "redis/commands/paging";
+import { type KeyMetadata, parseKeyMetadata } from "redis/commands/readKeyMetadata";
 import { buildStringCommands, parseStringReplies } from "redis/commands/strings";
-import { type BulkString, type Reply, expectInteger, expectStatus } from "redis/reply";
+import { type BulkString, type Reply, expectStatus } from "redis/reply";
 
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -21,13 +21,9 @@ export type KeyContent =
   /** A type that the app has no view for. */
   | { type: "other" };
 
-export interface OpenedKey {
+export interface OpenedKey extends KeyMetadata {
   /** The reply to TYPE. */
   typeName: string;
-  /** Null when the key has no expiry. */
-  ttlMs: number | null;
-  /** Null where the server does not provide MEMORY USAGE to this user. */
-  memoryByteCount: number | null;
   content: KeyContent;
 }
 
@@ -85,15 +81,14 @@ export const openKey = async (
       ["PTTL", key],
     ]);
     const typeName = expectStatus(typeReply);
-    const ttlMs = expectInteger(replies.pop());
-    if (typeName === "none" || ttlMs === PTTL_OF_MISSING_KEY) {
+    const metadata = parseKeyMetadata(memoryReply, replies.pop());
+    if (typeName === "none" || metadata === null) {
       return null;
     }
     if (typeName === expectedTypeName || !isKeyType(typeName)) {
       return {
         typeName,
-        ttlMs: ttlMs < 0 ? null : ttlMs,
-        memoryByteCount: typeof memoryReply === "number" ? memoryReply : null,
+        ...metadata,
         content: isKeyType(typeName) ? await reader.parseReplies(replies) : { type: "other" },
       };
     }
