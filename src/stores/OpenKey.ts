@@ -27,7 +27,13 @@ import {
 } from "services/keyEditing/keyWrites";
 import type { SessionContext } from "stores/createSessionStores";
 import type { KeyEvent } from "stores/keyEvents";
-import { type LoadedKey, type OpenKeyState, toExpiryTime, toLoadedKey } from "stores/openKeyState";
+import {
+  type LoadedKey,
+  type OpenKeyState,
+  createUnloadedState,
+  toExpiryTime,
+  toLoadedKey,
+} from "stores/openKeyState";
 
 /** Error codes which show that the loaded content differs, or may differ, from the server's. */
 const STALE_CONTENT_CODES = [
@@ -53,15 +59,7 @@ export class OpenKey {
     knownTypeName: string | undefined,
   ) {
     this.databaseIndex = context.session.status.getState().currentDb;
-    this.state = createStore<OpenKeyState>(() => ({
-      name,
-      typeName: knownTypeName,
-      key: undefined,
-      query: {},
-      runningLoad: undefined,
-      loadError: undefined,
-      isDeleted: false,
-    }));
+    this.state = createStore(() => createUnloadedState(name, knownTypeName));
   }
 
   /** A stale key reloads only while visible, so that its rows hold still under an open editor. */
@@ -115,7 +113,14 @@ export class OpenKey {
   }
 
   addElement(addition: NewKeyContent, listEnd: ListEnd = "right"): Promise<void> {
-    return this.writeContent((content) => addElement(this.sender, content, addition, listEnd));
+    return this.writeContent(async (content) => {
+      const updated = await addElement(this.sender, content, addition, listEnd);
+      // A push has no precondition, so only the length shows that the loaded indexes have shifted.
+      if (content.type === "list" && updated.length !== content.length + 1) {
+        this.invalidate();
+      }
+      return updated;
+    });
   }
 
   removeElement(element: KeyElement): Promise<void> {

@@ -25,6 +25,19 @@ export interface OpenKeyState {
   isDeleted: boolean;
 }
 
+export const createUnloadedState = (
+  name: ByteString,
+  typeName: string | undefined,
+): OpenKeyState => ({
+  name,
+  typeName,
+  key: undefined,
+  query: {},
+  runningLoad: undefined,
+  loadError: undefined,
+  isDeleted: false,
+});
+
 export const toExpiryTime = (ttlSeconds: number | null): number | null =>
   ttlSeconds === null ? null : Date.now() + ttlSeconds * 1000;
 

@@ -58,6 +58,18 @@ describe("opening a key", () => {
 });
 
 describe("keeping the open key current", () => {
+  it("shows the server's items after a push onto a list that another client has popped", async () => {
+    await run("RPUSH key a b c");
+    const { openKey, getRows, waitForLoad } = await open();
+    await run("LPOP key 2");
+    await openKey.addElement({ type: "list", items: [asBytes("d")] }, "right");
+    await waitForLoad();
+    expect(getRows()).toMatchObject([
+      { index: 0, value: "c" },
+      { index: 1, value: "d" },
+    ]);
+  });
+
   it("reports a deleted key on Refresh, also to the browser", async () => {
     await run("SET key a");
     const { openKey, getState, events } = await open();
