@@ -1,4 +1,4 @@
-import { startClusterNode } from "__tests__/support/clusterNode";
+import { startClusterNode, startRedirectingNode } from "__tests__/support/clusterNode";
 import { expect, test } from "__tests__/support/e2e";
 import { getKeyRow, getKeyRows, searchKeys } from "__tests__/support/keyBrowserPage";
 import { runLine } from "__tests__/support/runLine";
@@ -150,5 +150,19 @@ test("cluster node", async ({ app, capture }) => {
     await capture("keys-cluster");
   } finally {
     await server.stop();
+  }
+});
+
+test("key of another cluster node", async ({ app, capture }) => {
+  const owner = await startClusterNode();
+  const { server } = await startRedirectingNode(owner);
+  try {
+    await app.connect(server);
+    await searchKeys(app, "cart:8841");
+    const ownerAddress = `${owner.server.host}:${owner.server.port}`;
+    await expect(app.page.getByText(ownerAddress)).toBeVisible();
+    await capture("keys-other-node");
+  } finally {
+    await Promise.all([server.stop(), owner.server.stop()]);
   }
 });

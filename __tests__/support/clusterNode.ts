@@ -1,3 +1,4 @@
+import { runLine } from "__tests__/support/runLine";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { findFreePort } from "dev/servers/processes";
 import { startRedisServer } from "dev/servers/redisServer";
@@ -7,17 +8,34 @@ import { expectBytes } from "redis/reply";
 const MAX_NODE_PORT = 55_535;
 const SLOT_COUNT = 16_384;
 
-/** Starts a cluster of one node that owns every slot. The caller stops `server`. */
-export const startClusterNode = async () => {
+const startUnassignedNode = async () => {
   let port = await findFreePort();
   while (port > MAX_NODE_PORT) {
     port = await findFreePort();
   }
   const server = await startRedisServer({ port, serverArguments: ["--cluster-enabled", "yes"] });
-  const client = await server.connectClient();
-  await client.send(["CLUSTER", "ADDSLOTS", ...Array(SLOT_COUNT).keys()]);
-  await waitUntil(async () =>
+  return { server, client: await server.connectClient() };
+};
+
+export type ClusterNode = Awaited<ReturnType<typeof startUnassignedNode>>;
+
+const waitForCluster = ({ client }: ClusterNode) =>
+  waitUntil(async () =>
     expectBytes(await client.send(["CLUSTER", "INFO"])).includes("cluster_state:ok"),
   );
-  return { server, client };
+
+/** Starts a cluster of one node that owns every slot. The caller stops `server`. */
+export const startClusterNode = async () => {
+  const node = await startUnassignedNode();
+  await node.client.send(["CLUSTER", "ADDSLOTS", ...Array(SLOT_COUNT).keys()]);
+  await waitForCluster(node);
+  return node;
+};
+
+/** Starts a node without slots, which redirects every key to `owner`. The caller stops `server`. */
+export const startRedirectingNode = async (owner: ClusterNode) => {
+  const node = await startUnassignedNode();
+  await runLine(node.client, "CLUSTER MEET", owner.server.host, owner.server.port);
+  await waitForCluster(node);
+  return node;
 };

@@ -1,39 +1,56 @@
-import { sendWords } from "__tests__/support/commandLayer/context";
+import {
+  type ClusterNode,
+  startClusterNode,
+  startRedirectingNode,
+} from "__tests__/support/clusterNode";
 import { setUpHeadlessApp } from "__tests__/support/headlessApp";
+import { createBrowserDriver } from "__tests__/support/keyBrowser";
 import { showKey } from "__tests__/support/keyDetail";
-import { waitUntil } from "__tests__/support/waitUntil";
-import { findFreePort } from "dev/servers/processes";
-import { type RedisServer, startRedisServer } from "dev/servers/redisServer";
+import { runLine } from "__tests__/support/runLine";
+import { asBytes } from "helpers/bytes";
 import { describeError } from "i18n/describeError";
+import { type NewKeyContent, createKey } from "redis/commands/createKey";
 
-const SLOT_COUNT = 16_384;
-/** The cluster bus listens on the node's port plus 10,000. */
-const MAX_NODE_PORT = 55_535;
+const HASH: NewKeyContent = { type: "hash", fields: [[asBytes("qty"), asBytes("2")]] };
 
 const app = setUpHeadlessApp();
-const nodes: RedisServer[] = [];
-afterAll(() => Promise.all(nodes.map((node) => node.stop())));
+let owner: ClusterNode;
+let otherNode: ClusterNode;
 
-const startNode = async () => {
-  let port = Infinity;
-  while (port > MAX_NODE_PORT) {
-    port = await findFreePort();
-  }
-  const node = await startRedisServer({ port, serverArguments: ["--cluster-enabled", "yes"] });
-  nodes.push(node);
-  return { node, client: await node.connectClient() };
-};
+beforeAll(async () => {
+  owner = await startClusterNode();
+  otherNode = await startRedirectingNode(owner);
+});
+afterAll(() => Promise.all([owner.server.stop(), otherNode.server.stop()]));
 
-it("names the cluster node that owns the opened key", async () => {
-  const [owner, other] = [await startNode(), await startNode()];
-  await sendWords(owner.client, "CLUSTER", "ADDSLOTS", ...Array(SLOT_COUNT).keys());
-  await sendWords(other.client, "CLUSTER", "MEET", owner.node.host, owner.node.port);
-  await waitUntil(async () =>
-    String(await other.client.send(["CLUSTER", "INFO"])).includes("cluster_state:ok"),
-  );
+describe("a key of another cluster node", () => {
+  const getOwnerAddress = () => `${owner.server.host}:${owner.server.port}`;
 
-  const { getState } = await showKey(await app.openSession(other.node));
-  expect(describeError(getState().loadError).message).toContain(
-    `${owner.node.host}:${owner.node.port}`,
-  );
+  it("names its owner when it is opened", async () => {
+    const { getState } = await showKey(await app.openSession(otherNode.server));
+    expect(describeError(getState().loadError).message).toContain(getOwnerAddress());
+  });
+
+  it("names its owner when it is searched by its full name", async () => {
+    const { getState, search } = createBrowserDriver(await app.openSession(otherNode.server));
+    await getState().setVisible(true);
+    await search("cart:9");
+    expect(getState().progress.redirection?.details.address).toBe(getOwnerAddress());
+  });
+
+  it("names its owner when it is created", async () => {
+    const { keyDetail } = await app.openSession(otherNode.server);
+    const newKey = { name: asBytes("cart:9"), content: HASH, ttlSeconds: undefined };
+    const error = await keyDetail
+      .getState()
+      .createKey(newKey, 0)
+      .catch((thrown) => thrown);
+    expect(describeError(error).message).toContain(getOwnerAddress());
+  });
+});
+
+it.each(["cart:1", "cart:{2}"])("creates %s on a cluster node without scripting", async (name) => {
+  await runLine(owner.client, "ACL SETUSER app reset on nopass ~* +@read +@write");
+  await createKey(await owner.server.connectClient({ username: "app" }), asBytes(name), HASH, 1000);
+  expect(await runLine(owner.client, "HGETALL", name)).toEqual(["qty", "2"]);
 });

@@ -1,6 +1,5 @@
 import { type CommandLayerContext, sendWords } from "__tests__/support/commandLayer/context";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import type { RedisServerOptions } from "dev/servers/redisServer";
 
 export const SCRIPTING_MODES = [
   { mode: "scripting allowed", hasScripting: true },
@@ -8,8 +7,8 @@ export const SCRIPTING_MODES = [
 ];
 
 /** Runs a real server, and connects `sender` as a user with or without scripting for each test. */
-export const setUpCommandLayer = (hasScripting: boolean, options?: RedisServerOptions) => {
-  const fixture = setUpRedisServer(options);
+export const setUpCommandLayer = (hasScripting: boolean) => {
+  const fixture = setUpRedisServer();
   const baseRules = ["reset", "on", "nopass", "~*", "+@read", "+@write"];
 
   const setUserRules = (...rules: string[]) =>

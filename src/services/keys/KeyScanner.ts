@@ -1,3 +1,4 @@
+import { hasErrorCode } from "helpers/AppError";
 import type { ByteString } from "helpers/bytes";
 import type { CommandSender } from "redis/command";
 import { INITIAL_CURSOR } from "redis/commands/collection";
@@ -12,6 +13,8 @@ export interface ScanProgress {
   examinedKeyCount: number;
   totalKeyCount: number | undefined;
   omittedNameCount: number;
+  /** The MOVED reply to a full name whose slot belongs to another cluster node. */
+  redirection?: ReplyError | undefined;
 }
 
 export interface ScanBatch {
@@ -65,11 +68,14 @@ export class KeyScanner {
     if (signal.aborted) {
       return;
     }
-    this.progress = { ...this.progress, totalKeyCount };
+    const lookupError = exactKey.kind === "unreadable" ? exactKey.error : undefined;
+    const isFullName = isLiteralPattern(pattern);
+    const redirection = isFullName && hasErrorCode(lookupError, "moved") ? lookupError : undefined;
+    this.progress = { ...this.progress, totalKeyCount, redirection };
     const isExactMatch = exactKey.kind === "found" && (!type || type === exactKey.type);
     const exactName = isExactMatch ? pattern : undefined;
 
-    if (isLiteralPattern(pattern) && exactKey.kind !== "unreadable") {
+    if (isFullName && (!lookupError || redirection)) {
       // No other name can match, so the lookup has given the whole result.
       this.advanceCursor({ cursor: null, names: [], omittedNameCount: 0 }, count);
       onBatch({ names: [], exactName });

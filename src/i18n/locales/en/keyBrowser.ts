@@ -42,6 +42,7 @@ export const keyBrowser = {
     database: "DB {{index}} is empty.",
     pattern: "No key in DB {{index}} matches “{{pattern}}”.",
     patternAndType: "No {{type}} key in DB {{index}} matches “{{pattern}}”.",
+    otherNode: "This name belongs to the node {{address}}. Connect to it to look there.",
     searchFor: "Search {{pattern}}",
     showAll: "Show all keys",
     create: "Create a key",

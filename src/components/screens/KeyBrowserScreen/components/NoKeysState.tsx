@@ -28,6 +28,7 @@ const NoMatchState = (): ReactElement => {
   const index = useSessionStatus((status) => status.currentDb);
   const state = useKeyBrowserState("pattern", "typeFilter", "setPattern", "setTypeFilter");
   const { pattern, typeFilter, setPattern, setTypeFilter } = state;
+  const redirection = useKeyBrowser(({ progress }) => progress.redirection);
   const title = t("keyBrowser.empty.title");
 
   if (!selectIsFiltered(state)) {
@@ -50,7 +51,15 @@ const NoMatchState = (): ReactElement => {
     : t("keyBrowser.empty.pattern", { index, pattern });
 
   return (
-    <EmptyState icon={SearchX} title={title} message={message}>
+    <EmptyState
+      icon={SearchX}
+      title={title}
+      message={
+        redirection
+          ? t("keyBrowser.empty.otherNode", { address: String(redirection.details.address) })
+          : message
+      }
+    >
       {widerPattern !== undefined && (
         <Button
           label={t("keyBrowser.empty.searchFor", { pattern: widerPattern })}
