@@ -95,6 +95,19 @@ describe("filtering keys", () => {
     expect(getNames()).toEqual(["set"]);
   });
 
+  it("continues a type filter from its cursor with Load more", async () => {
+    await seed("key:", 1000);
+    await run("SADD set member");
+    const { getState } = await openBrowser();
+    await getState().setTypeFilter("string");
+    const firstPageKeyCount = getState().keyCount;
+    await run("CONFIG RESETSTAT");
+    await getState().loadMore();
+
+    expect(getState().keyCount).toBeGreaterThanOrEqual(firstPageKeyCount + 200);
+    expect(await getCallCount("scan")).toBeLessThanOrEqual(2);
+  });
+
   it("continues through empty pages, and is never complete without the one match", async () => {
     await seed("key:", 40_000);
     await setKeys("invoice:1");
