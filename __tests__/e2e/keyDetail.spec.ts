@@ -1,6 +1,5 @@
-import { expect, test } from "__tests__/support/keyDetailPage";
+import { expect, startBlockingScript, test } from "__tests__/support/keyDetailPage";
 import { MAX_VALUE_LENGTH } from "config/limits";
-import { encodeUtf8 } from "helpers/bytes";
 
 test("acceptance 5: a TTL of 60 s counts down, and Persist removes it", async ({
   app,
@@ -185,19 +184,76 @@ test("offers the terminal while a script blocks the server", async ({
   run,
 }) => {
   await run("SET note value");
-  await run("CONFIG SET lua-time-limit 10");
   await app.connect(server);
   await detail.open("note");
 
-  const scriptClient = await server.connectClient();
-  const script = scriptClient.pipeline([["EVAL", encodeUtf8("while true do end"), 0]]);
-  await expect(() => expect(run("PING")).rejects.toMatchObject({ code: "busy" })).toPass();
+  const { completion } = await startBlockingScript(server);
   await app.getButton("Refresh").click();
   const terminalButton = app.getButton("Terminal", detail.getAlert("busy with a script"));
   await expect(terminalButton).toBeVisible();
   await run("SCRIPT KILL");
-  await script;
+  await completion;
 
   await terminalButton.click();
   await expect(app.page.getByRole("tab", { name: "Terminal", selected: true })).toBeVisible();
+});
+
+test("keeps the draft while it stops a script that blocks the server", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
+  await run("SET note old");
+  await app.connect(server);
+  await detail.open("note");
+  await app.getButton("Edit").click();
+  await detail.fillFields({ Value: "draft" });
+  const { completion } = await startBlockingScript(server);
+
+  await app.getButton("Save").click();
+  await app.getButton("Stop script").click();
+  await app.pressInSheet("Stop script");
+  await completion;
+  await detail.submitEditor("Save");
+  expect(await run("GET note")).toBe("draft");
+});
+
+test("reports a rename that fails after its sheet was closed", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
+  await run("MSET note a taken b");
+  await app.connect(server);
+  await detail.open("note");
+  await app.getButton("Rename").click();
+  await detail.fillFields({ "New name": "taken" });
+  await run("CLIENT PAUSE 10000 WRITE");
+
+  await app.getButton("Rename", app.getSheet()).click();
+  await app.pressInSheet("Cancel");
+  await expect(app.getSheet()).toBeHidden();
+  await run("CLIENT UNPAUSE");
+  await expect(app.page.getByText(/already/).first()).toBeVisible();
+});
+
+test("shows a slow delete, and reports its failure after the user has left", async ({
+  app,
+  server,
+  detail,
+  run,
+}) => {
+  await run("SET note a");
+  await app.connect(server);
+  await detail.open("note");
+  await run("CLIENT PAUSE 10000 WRITE");
+  await app.getButton("Delete").click();
+  await app.pressInSheet("Delete");
+  await expect(app.getButton("Delete")).toHaveAttribute("aria-busy", "true");
+
+  await detail.goBack();
+  await run("CLIENT KILL TYPE normal");
+  await expect(app.page.getByText(/may or may not/).first()).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { searchKeys } from "__tests__/support/keyBrowserPage";
-import { expect, test } from "__tests__/support/keyDetailPage";
+import { expect, startBlockingScript, test } from "__tests__/support/keyDetailPage";
 import { MAX_VALUE_LENGTH } from "config/limits";
 import { SAMPLE_COMMANDS } from "dev/sampleData";
 
@@ -181,4 +181,26 @@ test("read-only, denied and loading", async ({ app, faultProxy, detail, run, cap
   faultProxy.injectFault({ kind: "stall", direction: "reply", afterByteCount: 0 });
   await app.getButton(/^cart:8841,/).click();
   await capture("key-loading");
+});
+
+test("slow and busy server", async ({ app, server, detail, run, capture }) => {
+  await app.connect(server);
+  await detail.open("cart:8841");
+  await run("CLIENT PAUSE 10000 WRITE");
+  await detail.selectRowAction(String((await run("HKEYS cart:8841"))[0]), "Delete");
+  await app.pressInSheet("Delete");
+  await expect(app.page.getByRole("progressbar", { name: "Deleting" })).toBeVisible();
+  await capture("key-deleting-field");
+  await run("CLIENT UNPAUSE");
+
+  await app.getButton("Add field").click();
+  await detail.fillFields({ Field: "note", Value: "gift" });
+  await startBlockingScript(server);
+  await app.getButton("Add field").click();
+  await expect(app.getButton("Stop script")).toBeVisible();
+  await capture("key-editor-busy");
+  await app.getButton("Stop script").click();
+  await capture("key-editor-stop-script");
+  await app.pressInSheet("Stop script");
+  await expect(app.getText("Script stopped")).toBeVisible();
 });

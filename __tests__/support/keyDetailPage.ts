@@ -7,6 +7,7 @@ import { test as baseTest } from "__tests__/support/e2e";
 import { openKeyRow, searchKeys } from "__tests__/support/keyBrowserPage";
 import type { SocketAddress } from "adapters/DeviceAdapters";
 import { LOOPBACK_HOST, listenOnLoopback } from "dev/servers/processes";
+import type { RedisServer } from "dev/servers/redisServer";
 import type { Reply } from "redis/reply";
 
 /** Drives Key detail, New key and the key editor. */
@@ -64,6 +65,15 @@ export class KeyDetailPage {
     return this.app.page.getByRole("alert").filter({ hasText: text });
   }
 }
+
+/** Resolves once `server` replies BUSY. `completion` resolves when the script has been killed. */
+export const startBlockingScript = async (server: RedisServer) => {
+  const [scriptClient, client] = [await server.connectClient(), await server.connectClient()];
+  await sendWords(client, "CONFIG", "SET", "lua-time-limit", 10);
+  const completion = sendWords(scriptClient, "EVAL", "while true do end", 0).catch(() => undefined);
+  await expect(() => expect(client.send(["PING"])).rejects.toThrow("BUSY")).toPass();
+  return { completion };
+};
 
 interface Fixtures {
   detail: KeyDetailPage;

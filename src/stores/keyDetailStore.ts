@@ -1,6 +1,7 @@
 import { type StoreApi, createStore } from "zustand/vanilla";
 
 import { createKey } from "redis/commands/createKey";
+import { killScript } from "redis/commands/killScript";
 import type { NewKey } from "services/keyEditing/keyForms";
 import type { OpenKey } from "stores/OpenKey";
 import type { SessionContext } from "stores/createSessionStores";
@@ -13,6 +14,8 @@ interface KeyDetailState {
   attachKey: (openKey: OpenKey) => () => void;
   /** Rejects with "databaseChanged" unless `databaseIndex` is the current DB. */
   createKey: (newKey: NewKey, databaseIndex: number) => Promise<void>;
+  /** Stops the script that caused the BUSY reply `busyError`. */
+  killScript: (busyError: Error) => Promise<void>;
 }
 
 export type KeyDetailStore = StoreApi<KeyDetailState>;
@@ -37,6 +40,9 @@ export const createKeyDetailStore = ({ session, keyEvents }: SessionContext): Ke
         keyEvents.emit({ kind: "changed", name, type: content.type, expiresAt });
       }
     },
+
+    killScript: (busyError) =>
+      killScript(session.getSender(session.status.getState().currentDb), busyError),
   }));
 
   keyEvents.subscribe(({ kind }) => {

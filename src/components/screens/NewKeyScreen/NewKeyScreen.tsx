@@ -4,10 +4,9 @@ import { Controller, FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ContentFields, FormEscapesToggle, FormField } from "components/keyEditing/ContentFields";
-import { KeyErrorBanner } from "components/keyEditing/KeyErrorBanner";
+import { DraftErrorBanner } from "components/keyEditing/DraftErrorBanner";
 import { TtlField } from "components/keyEditing/TtlField";
 import { useEditorSubmit } from "components/keyEditing/useEditorSubmit";
-import { useOpenTerminal } from "components/keyEditing/useOpenTerminal";
 import { FormScreen } from "components/layout/FormScreen";
 import { ScreenHeader } from "components/layout/ScreenHeader";
 import { SessionBanner } from "components/layout/SessionBanner";
@@ -33,7 +32,6 @@ const EMPTY_FORM: NewKeyForm = {
 export const NewKeyScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openTerminal = useOpenTerminal();
   const { session, keyDetail } = useSessionStores();
   const isConnected = useIsConnected();
   const [databaseIndex] = useState(() => session.status.getState().currentDb);
@@ -68,7 +66,7 @@ export const NewKeyScreen = (): ReactElement => {
         }
         footer={
           <>
-            <KeyErrorBanner error={creation.error} onOpenTerminal={openTerminal} />
+            <DraftErrorBanner error={creation.error} />
             <Button
               label={t("keyDetail.newKey.create")}
               isLoading={creation.isRunning}

@@ -102,6 +102,7 @@ export const keyDetail = {
     keyTitle: "Delete {{name}}?",
     keyMessage:
       "This removes the key from DB {{databaseIndex}} on {{connectionName}}. It can’t be undone.",
+    running: "Deleting",
     keyDeleted: "Key deleted",
     elementMessage:
       "This removes it from {{keyName}} in DB {{databaseIndex}} on {{connectionName}}. It can’t be undone.",
@@ -174,6 +175,14 @@ export const keyDetail = {
     copyDraft: "Copy draft",
     saved: "Saved",
     saveAnyway: "Save anyway",
+  },
+  busy: {
+    message: "Nothing was saved.",
+    stop: "Stop script",
+    confirmTitle: "Stop the running script?",
+    confirmMessage:
+      "The client that started it gets an error. The server stops a script only if it hasn’t written yet.",
+    stopped: "Script stopped",
   },
   conflict: {
     serverValue: "On the server now",

@@ -4,7 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import Waves from "lucide-react-native/icons/waves";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Footer } from "components/layout/Footer";
@@ -13,6 +13,7 @@ import { Text } from "components/ui/Text";
 import { PAGE_PADDING } from "config/theme";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { useConnection, useIsConnected } from "hooks/useSession";
+import { useColors } from "hooks/useTheme";
 import type { AnyCollection } from "redis/commands/collection";
 import { toElement } from "services/keyEditing/keyElements";
 import type { KeyElement } from "services/keyEditing/keyWrites";
@@ -82,12 +83,27 @@ const PagingFooter = ({ openKey, collection }: CollectionProps): ReactElement =>
   );
 };
 
-type CollectionViewProps = CollectionProps &
-  ContentViewProps & { onDelete: (element: KeyElement) => void };
+const DeletingSummary = ({ element }: { element: KeyElement }): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <ElementSummary element={element} />
+      </View>
+      <ActivityIndicator aria-label={t("keyDetail.deletion.running")} color={colors.red} />
+    </View>
+  );
+};
+
+interface CollectionViewProps extends CollectionProps, ContentViewProps {
+  deletingRow: KeyElement["row"] | undefined;
+  onDelete: (element: KeyElement) => void;
+}
 
 /** The rows of a hash, list, set, sorted set or stream. */
 export const CollectionView = (props: CollectionViewProps): ReactElement => {
-  const { openKey, collection, header, notice, onDelete } = props;
+  const { openKey, collection, header, notice, deletingRow, onDelete } = props;
   const { type, rows, cursor, query } = collection;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -111,7 +127,11 @@ export const CollectionView = (props: CollectionViewProps): ReactElement => {
           const element = toElement(collection, item);
           return (
             <CardRow index={index} rowCount={rows.length} onPress={() => setShownElement(element)}>
-              <ElementSummary element={element} />
+              {item === deletingRow ? (
+                <DeletingSummary element={element} />
+              ) : (
+                <ElementSummary element={element} />
+              )}
             </CardRow>
           );
         }}

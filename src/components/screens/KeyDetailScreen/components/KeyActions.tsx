@@ -36,7 +36,7 @@ const ActionButton = (props: ActionButtonProps): ReactElement => {
     >
       <View className="size-11 items-center justify-center rounded-full bg-card">
         {isLoading ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
+          <ActivityIndicator aria-hidden color={colors[color]} />
         ) : (
           <Icon icon={icon} size={18} color={color} />
         )}
@@ -50,6 +50,7 @@ const ActionButton = (props: ActionButtonProps): ReactElement => {
 
 interface KeyActionsProps {
   isRefreshing: boolean;
+  isDeleting: boolean;
   onRename: () => void;
   onEditTtl: () => void;
   onRefresh: () => void;
@@ -83,6 +84,7 @@ export const KeyActions = (props: KeyActionsProps): ReactElement => {
         icon={Trash2}
         label={t("common.delete")}
         color="red"
+        isLoading={props.isDeleting}
         isDisabled={isDisabled}
         onPress={props.onDelete}
       />

@@ -29,6 +29,7 @@ export const OpenKeyView = ({ openKey }: { openKey: OpenKey }): ReactElement => 
   const reconnect = useReconnect();
   const openTerminal = useOpenTerminal();
   const deletion = useDeletion(openKey);
+  const { pendingSubject } = deletion;
   const [openSheet, setOpenSheet] = useState<"rename" | "ttl">();
 
   const refreshKey = (): void => {
@@ -56,6 +57,7 @@ export const OpenKeyView = ({ openKey }: { openKey: OpenKey }): ReactElement => 
         {!isReadOnly && (
           <KeyActions
             isRefreshing={runningLoad === "key"}
+            isDeleting={pendingSubject === "key"}
             onRename={() => setOpenSheet("rename")}
             onEditTtl={() => setOpenSheet("ttl")}
             onRefresh={refreshKey}
@@ -91,6 +93,7 @@ export const OpenKeyView = ({ openKey }: { openKey: OpenKey }): ReactElement => 
             collection={key.content}
             header={header}
             notice={notice}
+            deletingRow={pendingSubject === "key" ? undefined : pendingSubject?.row}
             onDelete={deletion.run}
           />
         );

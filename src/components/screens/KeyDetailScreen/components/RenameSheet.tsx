@@ -4,13 +4,13 @@ import { useStore } from "zustand";
 
 import { EscapesToggle } from "components/keyEditing/EscapesToggle";
 import { KeyErrorBanner } from "components/keyEditing/KeyErrorBanner";
+import { useSheetWrite } from "components/screens/KeyDetailScreen/hooks/useSheetWrite";
 import { Button } from "components/ui/Button";
 import { ButtonRow } from "components/ui/ButtonRow";
 import { Sheet } from "components/ui/Sheet";
 import { TextField } from "components/ui/TextField";
 import type { ByteString } from "helpers/bytes";
 import { type EditableText, toEditableText } from "helpers/value/editableText";
-import { useAsyncAction } from "hooks/useAsyncAction";
 import { useToast } from "hooks/useToast";
 import { parseNameInput } from "services/keyEditing/inputRules";
 
@@ -30,7 +30,7 @@ export const RenameSheet = ({
   const [inputError, setInputError] = useState<string>();
   const input = editedInput ?? currentInput;
 
-  const renaming = useAsyncAction(async (newName: ByteString) => {
+  const renaming = useSheetWrite(isOpen, async (newName: ByteString) => {
     if (newName !== name) {
       await openKey.rename(newName);
       toast.showSuccess(t("keyDetail.rename.renamed"));

@@ -4,12 +4,12 @@ import { useStore } from "zustand";
 
 import { KeyErrorBanner } from "components/keyEditing/KeyErrorBanner";
 import { TtlField } from "components/keyEditing/TtlField";
+import { useSheetWrite } from "components/screens/KeyDetailScreen/hooks/useSheetWrite";
 import { Button } from "components/ui/Button";
 import { ButtonRow } from "components/ui/ButtonRow";
 import { Sheet } from "components/ui/Sheet";
 import { Text } from "components/ui/Text";
 import { formatDuration } from "helpers/format";
-import { useAsyncAction } from "hooks/useAsyncAction";
 import { useClock } from "hooks/useClock";
 import { useToast } from "hooks/useToast";
 import { type TtlInput, parseTtlInput } from "services/keyEditing/inputRules";
@@ -35,13 +35,10 @@ const TtlForm = ({ openKey, isOpen, onClose, onOpenTerminal }: KeySheetProps): R
   const [input, setInput] = useState<TtlInput>({ amount: "", unit: "s" });
   const [inputError, setInputError] = useState<string>();
 
-  const saving = useAsyncAction(async (ttlSeconds: number | null) => {
-    // The sheet still takes taps while it slides away.
-    if (isOpen) {
-      await openKey.setTtl(ttlSeconds);
-      toast.showSuccess(t(ttlSeconds === null ? "keyDetail.ttl.removed" : "keyDetail.ttl.saved"));
-      onClose();
-    }
+  const saving = useSheetWrite(isOpen, async (ttlSeconds: number | null) => {
+    await openKey.setTtl(ttlSeconds);
+    toast.showSuccess(t(ttlSeconds === null ? "keyDetail.ttl.removed" : "keyDetail.ttl.saved"));
+    onClose();
   });
 
   const submitTtl = (): void => {

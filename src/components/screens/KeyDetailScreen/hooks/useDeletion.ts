@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -15,14 +15,22 @@ import type { OpenKey } from "stores/OpenKey";
 
 const NAME_BYTE_COUNT = 48;
 
+type DeletionSubject = KeyElement | "key";
+
+interface Deletion extends AsyncAction<[DeletionSubject]> {
+  /** Set from the confirmation until the server has replied. */
+  pendingSubject: DeletionSubject | undefined;
+}
+
 /** Asks, and deletes an element or the whole key. The screen closes when the key is deleted. */
-export const useDeletion = (openKey: OpenKey): AsyncAction<[KeyElement | "key"]> => {
+export const useDeletion = (openKey: OpenKey): Deletion => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const toast = useToast();
   const connectionName = useConnection().name;
   const isDeleted = useStore(openKey.state, (state) => state.isDeleted);
+  const [pendingSubject, setPendingSubject] = useState<DeletionSubject>();
 
   useEffect(() => {
     if (isDeleted) {
@@ -30,7 +38,7 @@ export const useDeletion = (openKey: OpenKey): AsyncAction<[KeyElement | "key"]>
     }
   }, [isDeleted, navigation]);
 
-  const getQuestion = (subject: KeyElement | "key"): { title: string; message: string } => {
+  const getQuestion = (subject: DeletionSubject): { title: string; message: string } => {
     const { name, key } = openKey.state.getState();
     const keyName = formatKeyName(name, NAME_BYTE_COUNT);
     const location = { keyName, connectionName, databaseIndex: openKey.databaseIndex };
@@ -51,15 +59,27 @@ export const useDeletion = (openKey: OpenKey): AsyncAction<[KeyElement | "key"]>
     };
   };
 
-  return useAsyncAction(async (subject) => {
+  const deleteSubject = async (subject: DeletionSubject): Promise<void> => {
     if (!(await confirm({ ...getQuestion(subject), confirmLabel: t("common.delete") }))) {
       return;
     }
-    await (subject === "key" ? openKey.delete() : openKey.removeElement(subject));
+    setPendingSubject(subject);
+    try {
+      await (subject === "key" ? openKey.delete() : openKey.removeElement(subject));
+    } finally {
+      setPendingSubject(undefined);
+    }
     toast.showSuccess(
       subject === "key" || openKey.state.getState().isDeleted
         ? t("keyDetail.deletion.keyDeleted")
         : t(`keyDetail.types.${subject.type}.deleted`),
     );
+  };
+
+  const action = useAsyncAction(deleteSubject, (error) => {
+    if (!navigation.isFocused()) {
+      toast.showError(error);
+    }
   });
+  return { ...action, pendingSubject };
 };

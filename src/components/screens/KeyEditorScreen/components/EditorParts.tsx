@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { KeyErrorBanner } from "components/keyEditing/KeyErrorBanner";
+import { DraftErrorBanner } from "components/keyEditing/DraftErrorBanner";
 import { formatKeyName } from "components/keyEditing/keyText";
-import { useOpenTerminal } from "components/keyEditing/useOpenTerminal";
 import { ScreenHeader } from "components/layout/ScreenHeader";
 import { SessionBanner } from "components/layout/SessionBanner";
 import { IconTile } from "components/ui/Icon";
@@ -69,12 +68,11 @@ export const EditorErrorBanner = ({
   error,
   onCopyDraft,
 }: {
-  error: unknown;
+  error: Error | undefined;
   onCopyDraft: () => void;
 }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openTerminal = useOpenTerminal();
 
   const getAction = () => {
     if (hasErrorCode(error, "keyGone", "databaseChanged")) {
@@ -85,5 +83,5 @@ export const EditorErrorBanner = ({
       ? { label: t("keyDetail.reload"), onPress: () => navigation.goBack() }
       : undefined;
   };
-  return <KeyErrorBanner error={error} action={getAction()} onOpenTerminal={openTerminal} />;
+  return <DraftErrorBanner error={error} action={getAction()} />;
 };
