@@ -3,6 +3,7 @@ import { asBytes } from "helpers/bytes";
 import type { Command } from "redis/command";
 import { type Reply, StatusReply } from "redis/reply";
 import { KeySearch } from "services/keys/KeySearch";
+import { PAGE_LOAD_DURATION_MS } from "services/keys/keyLimits";
 import { createSender } from "services/sessions/SessionClient";
 
 const SCAN_COUNT = 200;
@@ -83,6 +84,19 @@ describe("loading a page", () => {
     await waitUntil(() => search.list.getUncheckedNames().length === 0);
     expect(search.list.getView().rows).toMatchObject([{ summary: { type: "ReJSON-RL" } }]);
   });
+});
+
+it("keeps a key that takes the name of a deleted key while a revalidation is paused", async () => {
+  const { search } = createSearch([
+    { cursor: "0", names: ["backup", "config"] },
+    { cursor: "7", names: ["backup"], durationMs: PAGE_LOAD_DURATION_MS },
+    { cursor: "0" },
+  ]);
+  await search.loadPage();
+  await search.revalidate();
+  search.renameKey(asBytes("backup"), asBytes("config"));
+  await search.loadPage();
+  expect(search.list.getNames()).toEqual(["config"]);
 });
 
 describe("the COUNT of searching all keys", () => {

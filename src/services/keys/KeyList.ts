@@ -23,6 +23,8 @@ export class KeyList {
   private readonly summaries = new Map<ByteString, KeySummary>();
   /** The names whose summary is current. An outdated summary stays on display until replaced. */
   private readonly checkedNames = new Set<ByteString>();
+  /** The names that the current pass of SCAN has not returned yet. */
+  private unconfirmedNames = new Set<ByteString>();
   private rootGroup: KeyGroup | undefined;
   private maxRowCount = KEY_PAGE_SIZE;
   private cachedView: KeyListView | undefined;
@@ -30,6 +32,10 @@ export class KeyList {
 
   get size(): number {
     return this.names.size;
+  }
+
+  get confirmedCount(): number {
+    return this.size - this.unconfirmedNames.size;
   }
 
   get isGrouped(): boolean {
@@ -59,6 +65,7 @@ export class KeyList {
   }
 
   append(names: readonly ByteString[]): void {
+    names.forEach((name) => this.unconfirmedNames.delete(name));
     const newNames = this.names.append(names);
     if (newNames.length > 0) {
       this.rootGroup?.add(newNames);
@@ -70,7 +77,9 @@ export class KeyList {
     this.names.closePage();
   }
 
+  /** Adds `name` before all others. A name that is already loaded keeps its index. */
   prepend(name: ByteString): void {
+    this.unconfirmedNames.delete(name);
     if (!this.has(name)) {
       this.names.prepend(name);
       this.rootGroup?.add([name]);
@@ -95,7 +104,18 @@ export class KeyList {
     this.rootGroup?.remove(name);
     this.summaries.delete(name);
     this.checkedNames.delete(name);
+    this.unconfirmedNames.delete(name);
     this.clearCaches();
+  }
+
+  /** Marks every name as unconfirmed until it is added again, and every summary as outdated. */
+  startRevalidation(): void {
+    this.unconfirmedNames = new Set(this.getNames());
+    this.checkedNames.clear();
+  }
+
+  removeUnconfirmed(): void {
+    this.unconfirmedNames.forEach((name) => this.remove(name));
   }
 
   setSummary(name: ByteString, summary: KeySummary): void {
@@ -108,10 +128,6 @@ export class KeyList {
 
   invalidateSummary(name: ByteString): void {
     this.checkedNames.delete(name);
-  }
-
-  invalidateSummaries(): void {
-    this.checkedNames.clear();
   }
 
   setGrouped(isGrouped: boolean): void {

@@ -29,8 +29,6 @@ export class KeySearch {
   totalKeyCount: number | undefined;
   private scanner: KeyScanner;
   private scanController = new AbortController();
-  /** The loaded names that the current pass has not returned yet. Its end removes them. */
-  private unconfirmedNames = new Set<ByteString>();
   private shouldReplaceList = false;
   private isLoadingSummaries = false;
   private isClosed = false;
@@ -71,11 +69,10 @@ export class KeySearch {
       ? Infinity
       : Math.max(this.list.size, this.options.getScanCount());
     this.restartScanner();
-    this.unconfirmedNames = new Set(this.list.getNames());
-    this.list.invalidateSummaries();
+    this.list.startRevalidation();
     return this.runScan(
       "loading",
-      () => this.list.size - this.unconfirmedNames.size < expectedCount,
+      () => this.list.confirmedCount < expectedCount,
     );
   }
 
@@ -99,10 +96,9 @@ export class KeySearch {
 
   /** Shows a created or changed key if it belongs to the query, and removes it otherwise. */
   putKey(name: ByteString, summary: KeySummary): void {
-    if (!this.list.has(name) && this.matchesName(name)) {
+    if (this.list.has(name) || this.matchesName(name)) {
       this.list.prepend(name);
     }
-    this.unconfirmedNames.delete(name);
     this.applySummary(name, summary);
     this.publishChange();
   }
@@ -133,7 +129,6 @@ export class KeySearch {
 
   private restartScanner(): void {
     this.scanner = new KeyScanner(this.options.sender, this.options.query);
-    this.unconfirmedNames = new Set();
     this.shouldReplaceList = false;
   }
 
@@ -143,7 +138,7 @@ export class KeySearch {
     const { signal } = this.scanController;
     const deadline = activity === "searchingAll" ? Infinity : Date.now() + PAGE_LOAD_DURATION_MS;
     const hasCapacity = (): boolean =>
-      this.shouldReplaceList || this.list.size - this.unconfirmedNames.size < MAX_KEY_NAME_COUNT;
+      this.shouldReplaceList || this.list.confirmedCount < MAX_KEY_NAME_COUNT;
     this.activity = activity;
     this.error = undefined;
     this.publishChange();
@@ -175,13 +170,10 @@ export class KeySearch {
     }
     if (exactName !== undefined) {
       this.list.prepend(exactName);
-      this.unconfirmedNames.delete(exactName);
     }
     this.list.append(names);
-    names.forEach((name) => this.unconfirmedNames.delete(name));
     if (this.progress.isComplete) {
-      this.unconfirmedNames.forEach((name) => this.list.remove(name));
-      this.unconfirmedNames.clear();
+      this.list.removeUnconfirmed();
     }
     this.totalKeyCount = this.progress.totalKeyCount;
     this.publishChange();
@@ -192,7 +184,6 @@ export class KeySearch {
     const hasOtherType = summary.kind === "found" && type !== undefined && summary.type !== type;
     if (summary.kind === "missing" || hasOtherType) {
       this.list.remove(name);
-      this.unconfirmedNames.delete(name);
     } else {
       this.list.setSummary(name, summary);
     }
