@@ -1,4 +1,4 @@
-import { formatKeyName } from "components/screens/KeyBrowserScreen/keyNameText";
+import { formatKeyName } from "components/keyEditing/keyNameText";
 import { asBytes, encodeUtf8 } from "helpers/bytes";
 
 describe("formatKeyName", () => {
@@ -14,4 +14,9 @@ describe("formatKeyName", () => {
   it("leaves out the middle of a very long name without splitting a character", () => {
     expect(formatKeyName(encodeUtf8(`a${"я".repeat(5000)}z`))).toMatch(/^aя{59}…я{12}z$/);
   });
+});
+
+it("keeps the end of a name that is shortened for a confirmation", () => {
+  const name = asBytes(`session:${"eu-west-1:".repeat(8)}4711`);
+  expect(formatKeyName(name, 48)).toMatch(/^session:.*….*:4711$/);
 });

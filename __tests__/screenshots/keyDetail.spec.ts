@@ -203,4 +203,17 @@ test("slow and busy server", async ({ app, server, detail, run, capture }) => {
   await capture("key-editor-stop-script");
   await app.pressInSheet("Stop script");
   await expect(app.getText("Script stopped")).toBeVisible();
+  await detail.submitEditor("Add field");
+
+  await app.getButton("Rename").click();
+  await detail.fillFields({ "New name": "cart:archived" });
+  const { completion } = await startBlockingScript(server);
+  await app.getButton("Rename", app.getSheet()).click();
+  await expect(app.getButton("Stop script")).toBeVisible();
+  await capture("key-rename-busy");
+  await app.getButton("Stop script").click();
+  const question = app.page.getByRole("dialog", { name: "Stop the running script?" });
+  await app.getButton("Stop script", question).click();
+  await completion;
+  await expect(app.getField("New name")).toHaveValue("cart:archived");
 });

@@ -15,7 +15,7 @@ interface DraftErrorBannerProps {
 }
 
 /**
- * Shows why the write of a full-screen form failed. For BUSY it offers to stop the script, because
+ * Shows why the write of a form failed. For BUSY it offers to stop the script, because
  * opening the terminal would close the form and discard its draft.
  */
 export const DraftErrorBanner = ({ error, action }: DraftErrorBannerProps): ReactElement | null => {

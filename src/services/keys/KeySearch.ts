@@ -70,10 +70,7 @@ export class KeySearch {
       : Math.max(this.list.size, this.options.getScanCount());
     this.restartScanner();
     this.list.startRevalidation();
-    return this.runScan(
-      "loading",
-      () => this.list.confirmedCount < expectedCount,
-    );
+    return this.runScan("loading", () => this.list.confirmedCount < expectedCount);
   }
 
   stop(): void {

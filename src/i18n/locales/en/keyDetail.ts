@@ -1,5 +1,4 @@
 export const keyDetail = {
-  emptyName: "(empty name)",
   emptyValue: "(empty)",
   showFullName: "Show full name",
   showShortName: "Show less",

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { formatKeyName } from "components/keyEditing/keyNameText";
 import { useBulkDelete } from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
-import { formatKeyName } from "components/screens/KeyBrowserScreen/keyNameText";
 import { Banner } from "components/ui/Banner";
 import { ConfirmationSheet } from "components/ui/ConfirmationSheet";
 import { Text } from "components/ui/Text";

@@ -6,8 +6,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { formatKeyName } from "components/keyEditing/keyNameText";
 import { useKeyBrowser } from "components/screens/KeyBrowserScreen/hooks/useKeyBrowser";
-import { formatKeyName } from "components/screens/KeyBrowserScreen/keyNameText";
 import { Icon, IconTile } from "components/ui/Icon";
 import { Text } from "components/ui/Text";
 import type { TreeRow } from "services/keys/KeyGroup";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { formatKeyName } from "components/screens/KeyBrowserScreen/keyNameText";
+import { formatKeyName } from "components/keyEditing/keyNameText";
 import { Span, Text } from "components/ui/Text";
 import type { ByteString } from "helpers/bytes";
 import { KEY_DELIMITER } from "services/keys/KeyGroup";

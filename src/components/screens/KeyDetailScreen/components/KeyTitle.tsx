@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatKeyName } from "components/keyEditing/keyText";
+import { formatKeyName } from "components/keyEditing/keyNameText";
 import { Chip } from "components/ui/Chip";
 import { IconTile } from "components/ui/Icon";
 import { IconButton } from "components/ui/IconButton";

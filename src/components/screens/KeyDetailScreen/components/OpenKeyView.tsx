@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { KeyErrorBanner } from "components/keyEditing/KeyErrorBanner";
-import { useOpenTerminal } from "components/keyEditing/useOpenTerminal";
 import { useDeletion } from "components/screens/KeyDetailScreen/hooks/useDeletion";
+import { useOpenTerminal } from "components/screens/KeyDetailScreen/hooks/useOpenTerminal";
+import { ErrorBanner } from "components/ui/Banner";
 import { IconButton } from "components/ui/IconButton";
+import { hasErrorCode } from "helpers/AppError";
 import { useConnection, useIsConnected, useReconnect } from "hooks/useSession";
 import type { OpenKey } from "stores/OpenKey";
 
@@ -42,6 +43,15 @@ export const OpenKeyView = ({ openKey }: { openKey: OpenKey }): ReactElement => 
     }
   };
 
+  const getErrorAction = (error: Error) => {
+    if (hasErrorCode(error, "busy")) {
+      return { label: t("keyDetail.terminal"), onPress: openTerminal };
+    }
+    return error === deletion.error
+      ? { label: t("keyDetail.dismiss"), onPress: deletion.clearError }
+      : { label: t("common.retry"), onPress: refreshKey };
+  };
+
   const renderKey = (): ReactElement => {
     if (!key) {
       return <UnloadedKeyView openKey={openKey} onRefresh={refreshKey} />;
@@ -68,17 +78,7 @@ export const OpenKeyView = ({ openKey }: { openKey: OpenKey }): ReactElement => 
     );
     // The session's own banner explains a load that failed with the connection.
     const error = deletion.error ?? (isConnected ? loadError : undefined);
-    const notice = error && (
-      <KeyErrorBanner
-        error={error}
-        action={
-          deletion.error
-            ? { label: t("keyDetail.dismiss"), onPress: deletion.clearError }
-            : { label: t("common.retry"), onPress: refreshKey }
-        }
-        onOpenTerminal={openTerminal}
-      />
-    );
+    const notice = error && <ErrorBanner error={error} action={getErrorAction(error)} />;
 
     switch (key.content.type) {
       case "string":
@@ -100,14 +100,7 @@ export const OpenKeyView = ({ openKey }: { openKey: OpenKey }): ReactElement => 
     }
   };
 
-  const sheetProps = {
-    openKey,
-    onClose: () => setOpenSheet(undefined),
-    onOpenTerminal: () => {
-      setOpenSheet(undefined);
-      openTerminal();
-    },
-  };
+  const sheetProps = { openKey, onClose: () => setOpenSheet(undefined) };
   return (
     <View className="flex-1 bg-page">
       {renderKey()}

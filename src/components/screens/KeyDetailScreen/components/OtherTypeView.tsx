@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { useOpenTerminal } from "components/keyEditing/useOpenTerminal";
 import { Footer } from "components/layout/Footer";
+import { useOpenTerminal } from "components/screens/KeyDetailScreen/hooks/useOpenTerminal";
 import { Button } from "components/ui/Button";
 
 import { NoticeCard } from "./NoticeCard";

@@ -2,8 +2,8 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { DraftErrorBanner } from "components/keyEditing/DraftErrorBanner";
 import { EscapesToggle } from "components/keyEditing/EscapesToggle";
-import { KeyErrorBanner } from "components/keyEditing/KeyErrorBanner";
 import { useSheetWrite } from "components/screens/KeyDetailScreen/hooks/useSheetWrite";
 import { Button } from "components/ui/Button";
 import { ButtonRow } from "components/ui/ButtonRow";
@@ -16,12 +16,7 @@ import { parseNameInput } from "services/keyEditing/inputRules";
 
 import type { KeySheetProps } from "./keySheetProps";
 
-export const RenameSheet = ({
-  openKey,
-  isOpen,
-  onClose,
-  onOpenTerminal,
-}: KeySheetProps): ReactElement => {
+export const RenameSheet = ({ openKey, isOpen, onClose }: KeySheetProps): ReactElement => {
   const { t } = useTranslation();
   const toast = useToast();
   const name = useStore(openKey.state, (state) => state.name);
@@ -72,7 +67,7 @@ export const RenameSheet = ({
         encoding={input.encoding}
         onChange={(encoding) => changeInput({ ...input, encoding })}
       />
-      <KeyErrorBanner error={renaming.error} onOpenTerminal={onOpenTerminal} />
+      <DraftErrorBanner error={renaming.error} />
       <ButtonRow>
         <Button variant="secondary" label={t("common.cancel")} onPress={onClose} />
         <Button

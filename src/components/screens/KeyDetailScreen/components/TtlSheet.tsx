@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { KeyErrorBanner } from "components/keyEditing/KeyErrorBanner";
+import { DraftErrorBanner } from "components/keyEditing/DraftErrorBanner";
 import { TtlField } from "components/keyEditing/TtlField";
 import { useSheetWrite } from "components/screens/KeyDetailScreen/hooks/useSheetWrite";
 import { Button } from "components/ui/Button";
@@ -28,7 +28,7 @@ const CurrentTtl = ({ expiresAt }: { expiresAt: number | null }): ReactElement =
   );
 };
 
-const TtlForm = ({ openKey, isOpen, onClose, onOpenTerminal }: KeySheetProps): ReactElement => {
+const TtlForm = ({ openKey, isOpen, onClose }: KeySheetProps): ReactElement => {
   const { t } = useTranslation();
   const toast = useToast();
   const key = useStore(openKey.state, (state) => state.key);
@@ -63,7 +63,7 @@ const TtlForm = ({ openKey, isOpen, onClose, onOpenTerminal }: KeySheetProps): R
         onSubmitEditing={submitTtl}
         error={inputError}
       />
-      <KeyErrorBanner error={saving.error} onOpenTerminal={onOpenTerminal} />
+      <DraftErrorBanner error={saving.error} />
       <ButtonRow>
         <Button
           variant="secondary"

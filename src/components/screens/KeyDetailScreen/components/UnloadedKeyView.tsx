@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { useOpenTerminal } from "components/keyEditing/useOpenTerminal";
 import { Footer } from "components/layout/Footer";
+import { useOpenTerminal } from "components/screens/KeyDetailScreen/hooks/useOpenTerminal";
 import { Button } from "components/ui/Button";
 import { ButtonRow } from "components/ui/ButtonRow";
 import { EmptyState, ErrorState } from "components/ui/EmptyState";

@@ -3,5 +3,4 @@ import type { OpenKey } from "stores/OpenKey";
 
 export interface KeySheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   openKey: OpenKey;
-  onOpenTerminal: () => void;
 }

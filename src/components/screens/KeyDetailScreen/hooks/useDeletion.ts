@@ -2,7 +2,8 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { formatKeyName, formatPreview } from "components/keyEditing/keyText";
+import { formatKeyName } from "components/keyEditing/keyNameText";
+import { formatPreview } from "components/keyEditing/keyText";
 import { useAppNavigation } from "hooks/useAppNavigation";
 import { type AsyncAction, useAsyncAction } from "hooks/useAsyncAction";
 import { useConfirm } from "hooks/useConfirm";

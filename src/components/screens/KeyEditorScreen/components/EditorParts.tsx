@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { DraftErrorBanner } from "components/keyEditing/DraftErrorBanner";
-import { formatKeyName } from "components/keyEditing/keyText";
+import { formatKeyName } from "components/keyEditing/keyNameText";
 import { ScreenHeader } from "components/layout/ScreenHeader";
 import { SessionBanner } from "components/layout/SessionBanner";
 import { IconTile } from "components/ui/Icon";
