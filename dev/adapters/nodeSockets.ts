@@ -53,7 +53,7 @@ const forwardSocketEvents = (socket: net.Socket, events: SocketEvents): void => 
 };
 
 /** Wraps a connected socket, such as one that a server has accepted. */
-export const wrapNodeSocket = (socket: net.Socket): ByteStream => {
+const wrapNodeSocket = (socket: net.Socket): ByteStream => {
   const { stream, emitData, emitClose } = createByteStream(createSocketSink(socket));
   socket.setNoDelay(true);
   socket.on("data", (data: Buffer) => emitData(toByteString(data)));

@@ -19,7 +19,7 @@ const Stack = createNativeStackNavigator<SessionStackParams>();
 /** Provides the stores of one session to its screens, and opens the editor after a failed login. */
 export const SessionNavigator = (): ReactElement | null => {
   const navigation = useAppNavigation();
-  const { connectionId, initialTab = "Keys" } = useRouteParams<"Session">();
+  const { connectionId, initialTab = "Keys" } = useRouteParams("Session");
   const { sessions } = useAppStores();
   const sessionStores = useStore(sessions, (state) => state.sessionStores[connectionId]);
   const error = useStore(sessions, (state) => state.statuses[connectionId]?.error);

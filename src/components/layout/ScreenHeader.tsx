@@ -44,7 +44,7 @@ export const ScreenHeader = ({ title, action }: ScreenHeaderProps): ReactElement
   const navigation = useAppNavigation();
   const isInSession = useContext(SessionStoresContext) !== undefined;
   return (
-    <View className="min-h-14 flex-row items-center px-1.5">
+    <View className="min-h-14 flex-row items-center px-1.5 py-1">
       <BackButton onPress={() => navigation.goBack()} />
       <View className="flex-1 items-center">
         <Text variant="bodyStrong" role="heading" numberOfLines={1} className="max-w-full">

@@ -27,7 +27,7 @@ import { useEditorActions } from "./hooks/useEditorActions";
 export const ConnectionEditorScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { connections, sessions } = useAppStores();
-  const connectionId = useRouteParams<"ConnectionEditor">()?.connectionId ?? "";
+  const connectionId = useRouteParams("ConnectionEditor")?.connectionId ?? "";
   const connection = useStore(connections, ({ value }) =>
     value.find(({ id }) => id === connectionId),
   );

@@ -8,7 +8,7 @@ import { OpenKey } from "stores/OpenKey";
 import { OpenKeyView } from "./components/OpenKeyView";
 
 export const KeyDetailScreen = (): ReactElement => {
-  const { name, type } = useRouteParams<"KeyDetail">();
+  const { name, type } = useRouteParams("KeyDetail");
   const stores = useSessionStores();
   const openKey = useMemo(() => new OpenKey(stores, name, type), [stores, name, type]);
 

@@ -7,7 +7,7 @@ import { AddElementForm } from "./components/AddElementForm";
 import { ValueEditor } from "./components/ValueEditor";
 
 export const KeyEditorScreen = (): ReactElement => {
-  const params = useRouteParams<"KeyEditor">();
+  const params = useRouteParams("KeyEditor");
   const { keyDetail } = useSessionStores();
   // Read once: the draft stays bound to this key even if Key detail closes beneath the editor.
   const [openKey] = useState(keyDetail.getState().openKey);

@@ -22,7 +22,7 @@ import { TemplateForm } from "./components/TemplateForm";
 export const TemplateEditorScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const params = useRouteParams<"TemplateEditor">();
+  const params = useRouteParams("TemplateEditor");
   const { templates } = useAppStores();
   const confirm = useConfirm();
   const toast = useToast();

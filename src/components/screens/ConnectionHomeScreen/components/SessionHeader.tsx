@@ -21,7 +21,7 @@ import { useConnection, useSessionStatus, useSessionStores } from "hooks/useSess
 import { DatabaseSheet } from "./DatabaseSheet";
 import { SessionSwitcherSheet } from "./SessionSwitcherSheet";
 
-/** Below this width in points, the DB chip drops its icon to leave room for the name. */
+/** Below this width, in points at the default font size, the DB chip drops its icon to leave room for the name. */
 const MIN_WIDTH_FOR_ICON = 360;
 
 const SessionSummary = ({ onPress }: { onPress: () => void }): ReactElement => {
@@ -71,7 +71,7 @@ export const SessionHeader = ({ activeTab }: { activeTab: keyof HomeTabParams })
   const navigation = useAppNavigation();
   // The container reaches the innermost stack, so that Back closes an open key first.
   const container = useContext(NavigationContainerRefContext);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { session } = useSessionStores();
   const { state, currentDb } = useSessionStatus((status) => status);
   const [openSheet, setOpenSheet] = useState<"sessions" | "databases">();
@@ -83,11 +83,11 @@ export const SessionHeader = ({ activeTab }: { activeTab: keyof HomeTabParams })
   };
 
   return (
-    <View className="min-h-14 flex-row items-center px-1.5">
+    <View className="min-h-14 flex-row items-center px-1.5 py-1">
       <BackButton onPress={() => container?.goBack()} />
       <SessionSummary onPress={() => setOpenSheet("sessions")} />
       <Chip
-        icon={width < MIN_WIDTH_FOR_ICON ? undefined : Database}
+        icon={width / fontScale < MIN_WIDTH_FOR_ICON ? undefined : Database}
         label={t("common.database", { index: currentDb })}
         accessibleName={t("home.databases.open", { index: currentDb })}
         isDisabled={state !== "connected"}
