@@ -91,6 +91,17 @@ test("long search", async ({ app, faultProxy, redis, capture }) => {
   await capture("keys-loading");
 });
 
+test("connection lost before the types arrived", async ({ app, faultProxy, redis, capture }) => {
+  await seedKeys(redis, "u:", 100);
+  await app.connect(faultProxy);
+  await expect(app.getButton(/^u:1, String/)).toBeVisible();
+  // The names take about 1,100 bytes, and their types and TTLs 1,400 more.
+  faultProxy.injectFault({ kind: "cut", direction: "reply", afterByteCount: 1800 });
+  await searchKeys(app, "u:*");
+  await expect(app.getButton("u:1, Not loaded")).toBeVisible();
+  await capture("keys-types-not-loaded");
+});
+
 test("bulk delete", async ({ app, faultProxy, redis, capture }) => {
   await seedKeys(redis, "session:", 24_000);
   await app.connect(faultProxy);

@@ -19,6 +19,7 @@ export const keyBrowser = {
     expiresAt: "expires {{time}}",
     noAccess: "No access",
     unavailable: "Unavailable",
+    notLoaded: "Not loaded",
     select: "Select",
   },
   scan: {

@@ -1,5 +1,6 @@
 import { clsx } from "clsx";
 import Check from "lucide-react-native/icons/check";
+import KeyRound from "lucide-react-native/icons/key-round";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import moment from "moment";
 import { type ReactElement, memo } from "react";
@@ -13,7 +14,7 @@ import { Text } from "components/ui/Text";
 import { type KeyTypeAppearance, getKeyTypeAppearance } from "components/ui/keyTypeAppearance";
 import type { ByteString } from "helpers/bytes";
 import { useAppNavigation } from "hooks/useAppNavigation";
-import { useConnection } from "hooks/useSession";
+import { useConnection, useIsConnected } from "hooks/useSession";
 import { i18n } from "i18n/i18n";
 import type { KeySummary } from "redis/commands/keyScan";
 
@@ -21,7 +22,14 @@ import { KeyName } from "./KeyName";
 import { RowFrame } from "./RowFrame";
 import { TtlBadge } from "./TtlBadge";
 
-const getAppearance = (summary: KeySummary | undefined): KeyTypeAppearance | undefined => {
+/** Returns undefined while the summary is on its way, which shows a skeleton. */
+const getAppearance = (
+  summary: KeySummary | undefined,
+  isConnected: boolean,
+): KeyTypeAppearance | undefined => {
+  if (!summary && !isConnected) {
+    return { icon: KeyRound, tone: "gray", label: i18n.t("keyBrowser.row.notLoaded") };
+  }
   if (summary?.kind === "unreadable") {
     const textKey = summary.error.code === "noPermission" ? "noAccess" : "unavailable";
     return { icon: LockKeyhole, tone: "gray", label: i18n.t(`keyBrowser.row.${textKey}`) };
@@ -56,11 +64,12 @@ const KeyRowContent = ({ name, depth, summary }: KeyRowProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isReadOnly } = useConnection();
+  const isConnected = useIsConnected();
   const isSelected = useKeyBrowser((state) => state.selectedNames?.has(name));
   const toggleSelected = useKeyBrowser((state) => state.toggleSelected);
 
   const isSelecting = isSelected !== undefined;
-  const appearance = getAppearance(summary);
+  const appearance = getAppearance(summary, isConnected);
   const { type, expiresAt } = summary?.kind === "found" ? summary : {};
   const expiryText = expiresAt === undefined ? undefined : describeExpiry(expiresAt);
   const toggleSelection = (): void => toggleSelected(name);
