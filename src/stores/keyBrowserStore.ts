@@ -188,9 +188,9 @@ export const createKeyBrowserStore = (context: SessionContext): KeyBrowserStore 
       recheckKey: (name) => search.updateList((list) => list.invalidateSummary(name)),
       setGrouped: (isGrouped) => {
         set({ isGrouped });
-        search.updateList((list) => list.setGrouped(isGrouped));
+        void search.regroupList((list) => list.setGrouped(isGrouped));
       },
-      toggleGroup: (prefix) => search.updateList((list) => list.toggleGroup(prefix)),
+      toggleGroup: (prefix) => void search.regroupList((list) => list.toggleGroup(prefix)),
       setSelection: (names) => set({ selectedNames: names && new Set(names) }),
       toggleSelected: (name) => {
         const selectedNames = new Set(get().selectedNames);

@@ -1,5 +1,6 @@
 import { createNames } from "__tests__/support/commandLayer/context";
 import { asBytes } from "helpers/bytes";
+import { GROUPING_BATCH_SIZE } from "services/keys/KeyGroup";
 import { KeyList } from "services/keys/KeyList";
 import { KEY_PAGE_SIZE } from "services/keys/keyLimits";
 
@@ -22,6 +23,17 @@ describe("a grouped list", () => {
   it("counts the keys under each prefix", () => {
     const list = createGroupedList(["user:1:cart", "user:2", "job:1", "job:2", "job:3", "plain"]);
     expect(printRows(list)).toEqual(["job: (3)", "plain", "user: (2)"]);
+  });
+
+  it("groups a long list in batches, without a name that was removed meanwhile", () => {
+    const names = Array.from({ length: GROUPING_BATCH_SIZE * 2 }, (_, index) => `job:1:${index}`);
+    const list = createGroupedList(names, "job:");
+    list.remove(asBytes("job:1:999"));
+    while (list.groupNextBatch());
+    expect(printRows(list)).toEqual([
+      `job: (${names.length - 1})`,
+      ` job:1: (${names.length - 1})`,
+    ]);
   });
 
   it("shows a prefix with one key as that key", () => {

@@ -3,6 +3,9 @@ import { PagedNames } from "services/keys/PagedNames";
 
 export const KEY_DELIMITER = ":";
 
+/** Names that are grouped in one task. */
+export const GROUPING_BATCH_SIZE = 4000;
+
 export type TreeRow =
   | { kind: "key"; name: ByteString; depth: number }
   | { kind: "group"; name: ByteString; depth: number; keyCount: number; isExpanded: boolean };
@@ -16,11 +19,26 @@ export class KeyGroup {
   private readonly namesByEntry = new Map<ByteString, Set<ByteString>>();
   private readonly subgroups = new Map<ByteString, KeyGroup>();
 
+  /** `ungroupedNames` iterates a live collection, so it skips a name that has been removed. */
   constructor(
-    names: readonly ByteString[],
+    private readonly ungroupedNames: Iterator<ByteString, undefined>,
     private readonly prefixLength = 0,
   ) {
+    this.groupNextBatch();
+  }
+
+  /** Adds the next batch of ungrouped names, at any depth. Returns false when none is left. */
+  groupNextBatch(): boolean {
+    const names: ByteString[] = [];
+    while (names.length < GROUPING_BATCH_SIZE) {
+      const { done, value } = this.ungroupedNames.next();
+      if (done) {
+        break;
+      }
+      names.push(value);
+    }
     this.add(names);
+    return names.length > 0 || [...this.subgroups.values()].some((group) => group.groupNextBatch());
   }
 
   add(names: readonly ByteString[]): void {
@@ -64,8 +82,8 @@ export class KeyGroup {
     if (entry !== prefix) {
       this.subgroups.get(entry)?.toggleGroup(prefix);
     } else if (!this.subgroups.delete(entry)) {
-      const names = [...(this.namesByEntry.get(entry) ?? [])];
-      this.subgroups.set(entry, new KeyGroup(names, entry.length));
+      const names = this.namesByEntry.get(entry) ?? new Set();
+      this.subgroups.set(entry, new KeyGroup(names.values(), entry.length));
     }
   }
 

@@ -131,7 +131,7 @@ export class KeyList {
   }
 
   setGrouped(isGrouped: boolean): void {
-    this.rootGroup = isGrouped ? new KeyGroup(this.getNames()) : undefined;
+    this.rootGroup = isGrouped ? new KeyGroup(this.names.iterateNames()) : undefined;
     this.maxRowCount = KEY_PAGE_SIZE;
     this.cachedView = undefined;
   }
@@ -139,6 +139,15 @@ export class KeyList {
   toggleGroup(prefix: ByteString): void {
     this.rootGroup?.toggleGroup(prefix);
     this.cachedView = undefined;
+  }
+
+  /** Continues what `setGrouped` or `toggleGroup` began. Returns false when that is complete. */
+  groupNextBatch(): boolean {
+    const hasGrouped = this.rootGroup?.groupNextBatch() ?? false;
+    if (hasGrouped) {
+      this.cachedView = undefined;
+    }
+    return hasGrouped;
   }
 
   showMoreRows(): void {

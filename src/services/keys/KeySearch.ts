@@ -1,5 +1,6 @@
 import { toError } from "helpers/AppError";
 import type { ByteString } from "helpers/bytes";
+import { yieldToEventLoop } from "helpers/yieldToEventLoop";
 import type { CommandSender } from "redis/command";
 import {
   type KeyQuery,
@@ -89,6 +90,15 @@ export class KeySearch {
   updateList(change: (list: KeyList) => void): void {
     change(this.list);
     this.publishChange();
+  }
+
+  /** Applies `change` to the grouping, and finishes it in batches that let input through. */
+  async regroupList(change: (list: KeyList) => void): Promise<void> {
+    this.updateList(change);
+    while (this.list.groupNextBatch()) {
+      this.publishChange();
+      await yieldToEventLoop();
+    }
   }
 
   /** Shows a created or changed key if it belongs to the query, and removes it otherwise. */

@@ -64,6 +64,11 @@ export class PagedNames {
     this.pageByName.delete(name);
   }
 
+  /** Iterates the names in no particular order, and reflects later changes. */
+  iterateNames(): Iterator<ByteString, undefined> {
+    return this.pageByName.keys();
+  }
+
   /** Returns the first `maxCount` names. */
   getNames(maxCount = Infinity): ByteString[] {
     const names: ByteString[] = [];
