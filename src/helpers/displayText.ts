@@ -12,14 +12,20 @@ const NON_ASCII_SEQUENCE =
 export const toHexDigits = (binary: string): string =>
   binary.charCodeAt(0).toString(16).padStart(2, "0");
 
+const BYTE_ESCAPES = Array.from(
+  { length: 256 },
+  (_, byte) => `\\x${toHexDigits(String.fromCharCode(byte))}`,
+);
+
+const escapeByte = (byte: string): string => BYTE_ESCAPES[byte.charCodeAt(0)] ?? "";
+
 /** Returns `\xNN` for each byte of `bytes`. */
-export const escapeEveryByte = (bytes: ByteString): string =>
-  bytes.replace(/[^]/g, (byte) => `\\x${toHexDigits(byte)}`);
+export const escapeEveryByte = (bytes: ByteString): string => bytes.replace(/[^]/g, escapeByte);
 
 const escapeInvalidBytes = (bytes: ByteString): ByteString =>
   asBytes(
     bytes.replace(NON_ASCII_SEQUENCE, (sequence) =>
-      sequence.length > 1 ? sequence : `\\x${toHexDigits(sequence)}`,
+      sequence.length > 1 ? sequence : escapeByte(sequence),
     ),
   );
 
@@ -35,7 +41,9 @@ export const toDisplayText = (bytes: ByteString, maxByteCount = Infinity): strin
     return `${toDisplayText(sliceAtCharacterBoundary(bytes, maxByteCount))}…`;
   }
   const text = decodeUtf8(bytes) ?? decodeUtf8(escapeInvalidBytes(bytes)) ?? "";
-  return text.replace(HIDDEN_CHARACTERS, (character) => escapeEveryByte(encodeUtf8(character)));
+  return text.replace(HIDDEN_CHARACTERS, (character) =>
+    character < "\x80" ? escapeByte(character) : escapeEveryByte(encodeUtf8(character)),
+  );
 };
 
 const MAX_CONTINUATION_BYTE_COUNT = 3;
