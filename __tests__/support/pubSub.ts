@@ -1,5 +1,5 @@
+import { setUpCleanup } from "__tests__/support/cleanup";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { setUpCleanup } from "__tests__/support/ssh";
 import { parseCommand } from "__tests__/support/terminal";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { type HeadlessApp, startHeadlessApp } from "dev/headlessApp";

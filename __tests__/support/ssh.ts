@@ -1,5 +1,6 @@
 import { randomBytes, webcrypto } from "node:crypto";
 
+import { setUpCleanup } from "__tests__/support/cleanup";
 import type { SocketAddress } from "adapters/DeviceAdapters";
 import { nodeSockets } from "dev/adapters/nodeSockets";
 import { KEY_PASSPHRASE, type SshKeyPair } from "dev/servers/sshKeys";
@@ -10,29 +11,8 @@ import { type SshOptions, connectSsh } from "ssh/connectSsh";
 import type { SshConnection } from "ssh/connection/SshConnection";
 import { parseSshPrivateKey } from "ssh/keys/importSshPrivateKey";
 
-type Stoppable = { stop: () => unknown };
-
 export const createRandomValue = (length: number) =>
   asBytes(randomBytes(length).toString("latin1"));
-
-/** Returns a function that registers a resource to be stopped after the current test. */
-export const setUpCleanup = () => {
-  const resources: Stoppable[] = [];
-  afterEach(async () => {
-    jest.useRealTimers();
-    for (const resource of resources.splice(0).reverse()) {
-      await resource.stop();
-    }
-  });
-  return <Resource extends Stoppable>(resource: Resource): Resource => {
-    resources.push(resource);
-    return resource;
-  };
-};
-
-/** Fakes the clock and its timers, and leaves the scheduling that sockets rely on. */
-export const useFakeClock = () =>
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
 
 export interface TestSshOptions extends Partial<SshOptions> {
   /** Intercepts the socket before the client uses it. */

@@ -1,6 +1,6 @@
 import { webcrypto } from "node:crypto";
 
-import { setUpCleanup } from "__tests__/support/ssh";
+import { setUpCleanup } from "__tests__/support/cleanup";
 import { waitUntil } from "__tests__/support/waitUntil";
 import type { SocketAddress } from "adapters/DeviceAdapters";
 import { type HeadlessApp, startHeadlessApp } from "dev/headlessApp";

@@ -1,6 +1,6 @@
 import { getAddressFields, getSshFields, setUpEditor } from "__tests__/support/editorStore";
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { useFakeClock } from "__tests__/support/ssh";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { CONNECT_TIMEOUT_MS } from "config/limits";
 import { type TestCertificates, generateCertificates } from "dev/servers/certificates";
@@ -77,7 +77,7 @@ describe("over TCP", () => {
 
   it("times out when the server never answers", async () => {
     const proxy = await startStalledProxy();
-    useFakeClock();
+    installFakeClock();
     const report = openEditor().testForm(getAddressFields(proxy));
     await waitUntil(() => !proxy.isFaultArmed());
     jest.advanceTimersByTime(CONNECT_TIMEOUT_MS);
@@ -155,7 +155,7 @@ describe("over SSH", () => {
 
   it("leaves out the time that the user takes to check the fingerprint", async () => {
     const { fields } = await startBastion();
-    useFakeClock();
+    installFakeClock();
     const report = openEditor().testForm(fields);
     const prompt = await context.waitForPrompt("hostKey");
     jest.advanceTimersByTime(60_000);

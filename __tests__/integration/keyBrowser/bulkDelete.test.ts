@@ -1,3 +1,4 @@
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { type BrowserDriver, setUpKeyBrowser } from "__tests__/support/keyBrowser";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { COMMAND_TIMEOUT_MS } from "config/limits";
@@ -211,7 +212,7 @@ describe("deleting all matching keys", () => {
 
     it("reports that batch as unknown after a stall", async () => {
       const browser = await prepareFault("stall");
-      jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
+      installFakeClock();
       const pendingResult = confirmDelete(browser);
       await waitUntil(async () => (await run("DBSIZE")) === 2 * DELETE_BATCH_SIZE);
       jest.advanceTimersByTime(COMMAND_TIMEOUT_MS);

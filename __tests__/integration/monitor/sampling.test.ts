@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpProxiedApp } from "__tests__/support/pubSub";
-import { useFakeClock } from "__tests__/support/ssh";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { REDIS_SERVER_PATH, startRedisServer } from "dev/servers/redisServer";
 import type { ConnectionSettings } from "services/connections/connection";
@@ -10,7 +10,7 @@ import { SAMPLE_INTERVAL_MS, getHitRatio, summarizeServer } from "services/monit
 const context = setUpProxiedApp();
 const { runCommand } = context;
 
-beforeEach(() => void useFakeClock());
+beforeEach(() => void installFakeClock());
 
 /** Opens Monitor, and waits for the reply to its first request. */
 const openMonitor = async (settings?: Partial<ConnectionSettings>) => {
@@ -182,7 +182,7 @@ describe("a refused INFO", () => {
     jest.useRealTimers();
     const server = await startRedisServer({ serverArguments: ["--rename-command", "INFO", "X"] });
     context.stopAfterTest(server);
-    useFakeClock();
+    installFakeClock();
     expect((await openMonitor(server)).getState().error).toMatchObject({ code: "unknownCommand" });
   });
 });

@@ -1,5 +1,5 @@
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpProxiedApp } from "__tests__/support/pubSub";
-import { useFakeClock } from "__tests__/support/ssh";
 import { asBytes, encodeUtf8 } from "helpers/bytes";
 import { TruncatedString } from "redis/reply";
 import { MAX_FEED_MESSAGE_COUNT, MAX_PAYLOAD_LENGTH } from "services/pubSub/MessageFeed";
@@ -74,7 +74,7 @@ describe("publishing", () => {
     [DOUBLE_TAP_INTERVAL_MS - 1, 1],
     [DOUBLE_TAP_INTERVAL_MS, 2],
   ])("with a second tap %i ms after the reply, publishes %i", async (delayMs, expectedCount) => {
-    useFakeClock();
+    installFakeClock();
     const pubSub = await openPubSub();
     await pubSub.publish("news", "hello");
     jest.advanceTimersByTime(delayMs);

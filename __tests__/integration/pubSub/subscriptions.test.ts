@@ -1,5 +1,5 @@
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpProxiedApp } from "__tests__/support/pubSub";
-import { useFakeClock } from "__tests__/support/ssh";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { COMMAND_TIMEOUT_MS, KEEPALIVE_INTERVAL_MS } from "config/limits";
 
@@ -69,7 +69,7 @@ describe("subscribing", () => {
   });
 
   it("stays subscribed through five minutes without a message", async () => {
-    useFakeClock();
+    installFakeClock();
     const pubSub = await openSubscribed("news");
     for (let elapsedMs = 0; elapsedMs < 5 * 60_000; elapsedMs += KEEPALIVE_INTERVAL_MS) {
       jest.advanceTimersByTime(KEEPALIVE_INTERVAL_MS);
@@ -114,7 +114,7 @@ describe("a dropped subscriber connection", () => {
   });
 
   it("is noticed by the keepalive when it drops silently", async () => {
-    useFakeClock();
+    installFakeClock();
     const pubSub = await openSubscribed("news");
     context.proxy.injectFault({ kind: "stall", direction: "reply", afterByteCount: 1 });
     await runCommand("PUBLISH news 1");

@@ -2,10 +2,10 @@ import { rm } from "node:fs/promises";
 import http from "node:http";
 import net from "node:net";
 
+import { setUpCleanup } from "__tests__/support/cleanup";
 import { startClusterNode } from "__tests__/support/clusterNode";
 import { setUpHeadlessApp } from "__tests__/support/headlessApp";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { setUpCleanup } from "__tests__/support/ssh";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { MEGABYTE } from "config/limits";
 import { generateCertificates } from "dev/servers/certificates";
@@ -111,7 +111,7 @@ describe("server details", () => {
   });
 });
 
-describe("a server in trouble", () => {
+describe("a degraded server", () => {
   it("opens one that cannot save to disk", async () => {
     const server = await startServer();
     const client = await server.connectClient();

@@ -1,5 +1,5 @@
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { useFakeClock } from "__tests__/support/ssh";
 import { getSshSettings, setUpSshApp } from "__tests__/support/sshSessions";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { KILOBYTE } from "config/limits";
@@ -76,7 +76,7 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
     return { ...route, bulkDelete };
   };
 
-  beforeEach(useFakeClock);
+  beforeEach(installFakeClock);
 
   it.each(FAULT_KINDS)("recovers on Retry from a %s during the handshake", async (kind) => {
     const { proxy, connect, getStatus, waitForError } = await addConnection();
@@ -178,7 +178,7 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
 });
 
 it("leaves no socket or timer after 200 connect and disconnect cycles over 5 sessions", async () => {
-  useFakeClock();
+  installFakeClock();
   const proxies = [];
   const connectionIds = [];
   for (const routeName of ["TCP", "TCP", "TCP", "TCP", "SSH"]) {

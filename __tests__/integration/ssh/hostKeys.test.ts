@@ -1,5 +1,5 @@
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { useFakeClock } from "__tests__/support/ssh";
 import { getSshSettings, getStatus, setUpSshApp } from "__tests__/support/sshSessions";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { CONNECT_TIMEOUT_MS } from "config/limits";
@@ -126,7 +126,7 @@ describe.each<SshKeyType>(["Ed25519", "ECDSA P-256"])(
 describe("while the user decides", () => {
   it("does not run the connect timeout", async () => {
     const server = await startServer();
-    useFakeClock();
+    installFakeClock();
     const opening = openSession(server);
     const prompt = await waitForPrompt("hostKey");
     await jest.advanceTimersByTimeAsync(10 * CONNECT_TIMEOUT_MS);

@@ -1,7 +1,8 @@
 import { webcrypto } from "node:crypto";
 
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { createRandomValue, setUpSshClient, useFakeClock } from "__tests__/support/ssh";
+import { createRandomValue, setUpSshClient } from "__tests__/support/ssh";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { KILOBYTE, MEGABYTE } from "config/limits";
 import { startDropbearServer } from "dev/servers/dropbearServer";
@@ -217,7 +218,7 @@ describe("OpenSSH with a restricted configuration", () => {
   it("rekeys after an hour", async () => {
     const server = await startOpenssh(["LogLevel DEBUG1"]);
     const connection = await logIn(server, key);
-    useFakeClock().setSystemTime(Date.now() + 60 * 60_000);
+    installFakeClock().setSystemTime(Date.now() + 60 * 60_000);
     await expectEchoes(connection);
     await waitUntil(() => countExchanges(server) === 2);
   });

@@ -1,5 +1,5 @@
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { useFakeClock } from "__tests__/support/ssh";
 import { getSshSettings, getStatus, setUpSshApp } from "__tests__/support/sshSessions";
 import { CONNECT_TIMEOUT_MS } from "config/limits";
 import {
@@ -147,7 +147,7 @@ describe("a code after the key", () => {
   });
 
   it("is not subject to the connect timeout", async () => {
-    useFakeClock();
+    installFakeClock();
     const loggingIn = logIn(script);
     const prompt = await waitForPrompt("challenge");
     await jest.advanceTimersByTimeAsync(1.4 * CONNECT_TIMEOUT_MS);

@@ -1,8 +1,9 @@
 import fc from "fast-check";
 import { webcrypto } from "node:crypto";
 
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { setUpSshClient, useFakeClock } from "__tests__/support/ssh";
+import { setUpSshClient } from "__tests__/support/ssh";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { KEEPALIVE_INTERVAL_MS } from "config/limits";
 import { type SshServer, startOpensshServer } from "dev/servers/opensshServer";
@@ -185,7 +186,7 @@ describe("an established connection", () => {
   });
 
   it("stays open while the server answers keepalives", async () => {
-    useFakeClock();
+    installFakeClock();
     const { link, client } = await openTunnel();
     for (let probeCount = 0; probeCount < 2; probeCount += 1) {
       let hasReply = false;
@@ -201,7 +202,7 @@ describe("an established connection", () => {
   });
 
   it("fails when a keepalive gets no answer", async () => {
-    useFakeClock();
+    installFakeClock();
     const { link } = await openTunnel();
     link.transform = () => "";
     await jest.advanceTimersByTimeAsync(3 * KEEPALIVE_INTERVAL_MS);

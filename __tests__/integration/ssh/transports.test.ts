@@ -1,5 +1,5 @@
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpRedisServer } from "__tests__/support/redisServer";
-import { useFakeClock } from "__tests__/support/ssh";
 import { getSshSettings, getStatus, setUpSshApp } from "__tests__/support/sshSessions";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { CONNECT_TIMEOUT_MS } from "config/limits";
@@ -112,7 +112,7 @@ describe("a session behind SSH", () => {
   });
 
   it("frees every socket, channel and timer when it closes", async () => {
-    useFakeClock();
+    installFakeClock();
     (await openThreeConnections()).disconnect();
     expect(jest.getTimerCount()).toBe(0);
     await waitUntil(() => sshProxy.getOpenSocketCount() === 0);
@@ -151,7 +151,7 @@ describe("a session behind SSH", () => {
   });
 
   it("names the SSH server when its handshake times out", async () => {
-    useFakeClock();
+    installFakeClock();
     sshProxy.injectFault({ kind: "stall", direction: "reply", afterByteCount: 0 });
     const opening = openTunnelSession(redis.server);
     await waitUntil(() => sshProxy.getOpenSocketCount() === 1);
@@ -167,7 +167,7 @@ describe("a session behind SSH", () => {
       await startScriptedSshServer(requirePassword, { answersForwarding: false }),
     );
     await trustServer(server);
-    useFakeClock();
+    installFakeClock();
     const opening = openTunnelSession(
       { ...redis.server, ...getSshSettings(server, "password") },
       { ssh: SSH_PASSWORD },

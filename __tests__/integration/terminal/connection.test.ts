@@ -1,3 +1,4 @@
+import { installFakeClock } from "__tests__/support/fakeClock";
 import { setUpRedisServer } from "__tests__/support/redisServer";
 import { parseCommand, setUpTerminalApp } from "__tests__/support/terminal";
 import { waitUntil } from "__tests__/support/waitUntil";
@@ -20,8 +21,6 @@ describe("the terminal's connection", () => {
     waitUntil(
       async () => (await fetchInfo(redis.client)).get("blocked_clients")?.value === String(count),
     );
-  const useFakeTimeouts = () =>
-    jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
 
   it("keeps an open transaction away from the main connection", async () => {
     const terminal = await context.openTerminal(redis.server);
@@ -73,7 +72,7 @@ describe("the terminal's connection", () => {
 
   it("resets only itself when a blocking command times out", async () => {
     const terminal = await context.openTerminal(redis.server);
-    useFakeTimeouts();
+    installFakeClock();
     const outcome = terminal.run("BLPOP q 0");
     await waitForBlockedClients(1);
 
@@ -88,7 +87,7 @@ describe("the terminal's connection", () => {
     const terminal = await context.openTerminal(proxy);
     await terminal.run("PING");
     await waitUntil(() => terminal.getStatus().serverDetails);
-    useFakeTimeouts();
+    installFakeClock();
     proxy.injectFault({ kind: "stall", direction: "reply", afterByteCount: 0 });
     const outcome = terminal.run("SET a 1");
     await waitUntil(() => sendLine("EXISTS a"));
