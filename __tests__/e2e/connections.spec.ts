@@ -102,22 +102,22 @@ test("keeps the loaded keys under a banner when the link is lost", async ({
 });
 
 test.describe("when Retry needs a new password while a draft is open", () => {
-  test.beforeEach(async ({ app, faultProxy, run }) => {
+  test.beforeEach(async ({ app, faultProxy, runCommand }) => {
     await app.connect(faultProxy);
     await app.getButton("New key").first().click();
     await app.getField("Value").fill("draft");
-    await run("CONFIG SET requirepass", REDIS_PASSWORD);
+    await runCommand("CONFIG SET requirepass", REDIS_PASSWORD);
     faultProxy.cutConnections();
     await app.getButton("Retry").click();
     await app.getField("Password").fill(REDIS_PASSWORD);
   });
 
-  test("returns to the draft after the password is saved", async ({ app, run }) => {
+  test("returns to the draft after the password is saved", async ({ app, runCommand }) => {
     await app.getButton("Save").click();
     await expect(app.getHeading("New key")).toBeVisible();
     await app.getField("Name").fill("note");
     await app.getButton("Create").click();
-    await expect.poll(() => run("GET note")).toBe("draft");
+    await expect.poll(() => runCommand("GET note")).toBe("draft");
   });
 
   test("returns to the list after another server is saved", async ({ app, server }) => {

@@ -2,7 +2,12 @@ import { createNames } from "__tests__/support/commandLayer/context";
 import { getKeyRow } from "__tests__/support/keyBrowserPage";
 import { expect, test } from "__tests__/support/keyDetailPage";
 
-test("creates, edits, renames and deletes a string", async ({ app, server, detail, run }) => {
+test("creates, edits, renames and deletes a string", async ({
+  app,
+  server,
+  detail,
+  runCommand,
+}) => {
   const json = '{"id":9007199254740993,"2":1.0,"1":"\\u00e9","on":true}';
   await app.connect(server);
   await detail.submitNewKey("String", { Name: "config", Value: json, "TTL (optional)": "1000" });
@@ -14,8 +19,8 @@ test("creates, edits, renames and deletes a string", async ({ app, server, detai
   await expect(detail.getAlert("Invalid JSON at line 5, column 9")).toBeVisible();
   await app.getField("Value").fill(prettyJson.replace("true", "false"));
   await detail.submitEditor("Save");
-  expect(await run("GET config")).toBe(json.replace("true", "false"));
-  expect(await run("TTL config")).toBeGreaterThan(900);
+  expect(await runCommand("GET config")).toBe(json.replace("true", "false"));
+  expect(await runCommand("TTL config")).toBeGreaterThan(900);
 
   await app.getButton("Rename").click();
   await app.getField("New name").fill("settings");
@@ -27,14 +32,14 @@ test("creates, edits, renames and deletes a string", async ({ app, server, detai
   await app.pressInSheet("Delete");
   await expect(app.getField("Key pattern")).toBeVisible();
   await expect(getKeyRow(app, "settings")).toBeHidden();
-  expect(await run("DBSIZE")).toBe(0);
+  expect(await runCommand("DBSIZE")).toBe(0);
 });
 
 test("creates a hash, and adds, edits, filters and deletes its fields", async ({
   app,
   server,
   detail,
-  run,
+  runCommand,
 }) => {
   await app.connect(server);
   await detail.submitNewKey("Hash", { Name: "cart", Field: "qty", Value: "2" });
@@ -55,14 +60,14 @@ test("creates a hash, and adds, edits, filters and deletes its fields", async ({
   await detail.selectRowAction("sku", "Delete");
   await app.pressInSheet("Delete");
   await expect(app.getText("No fields match")).toBeVisible();
-  expect(await run("HGETALL cart")).toEqual(["qty", "3"]);
+  expect(await runCommand("HGETALL cart")).toEqual(["qty", "3"]);
 });
 
 test("creates a list, and pushes, edits, pages and deletes its items", async ({
   app,
   server,
   detail,
-  run,
+  runCommand,
 }) => {
   await app.connect(server);
   await detail.submitNewKey("List", { Name: "queue", Item: "middle" });
@@ -78,9 +83,9 @@ test("creates a list, and pushes, edits, pages and deletes its items", async ({
   await detail.selectRowAction("middle", "Delete");
   await app.pressInSheet("Delete");
   await expect(detail.getFigure("Items: 2")).toBeVisible();
-  expect(await run("LRANGE queue 0 -1")).toEqual(["left", "edited"]);
+  expect(await runCommand("LRANGE queue 0 -1")).toEqual(["left", "edited"]);
 
-  await run("RPUSH queue", ...createNames("job", 120));
+  await runCommand("RPUSH queue", ...createNames("job", 120));
   await app.getButton("Head first, reverse order").click();
   await app.getText("job119").hover();
   await expect(async () => {
@@ -93,7 +98,7 @@ test("creates a set, and deletes the key with its last member", async ({
   app,
   server,
   detail,
-  run,
+  runCommand,
 }) => {
   await app.connect(server);
   await detail.submitNewKey("Set", { Name: "tags", Member: "cotton" });
@@ -103,20 +108,20 @@ test("creates a set, and deletes the key with its last member", async ({
   await detail.selectRowAction("cotton", "Delete");
   await app.pressInSheet("Delete");
   await expect(detail.getFigure("Members: 1")).toBeVisible();
-  expect(await run("SMEMBERS tags")).toEqual(["summer"]);
+  expect(await runCommand("SMEMBERS tags")).toEqual(["summer"]);
 
   await detail.selectRowAction("summer", "Delete");
   await expect(app.getSheet()).toContainText("the key tags is deleted too");
   await app.pressInSheet("Delete");
   await expect(app.getField("Key pattern")).toBeVisible();
-  expect(await run("EXISTS tags")).toBe(0);
+  expect(await runCommand("EXISTS tags")).toBe(0);
 });
 
 test("creates a sorted set, and adds, rescores and deletes its members", async ({
   app,
   server,
   detail,
-  run,
+  runCommand,
 }) => {
   await app.connect(server);
   await detail.submitNewKey("Sorted Set", { Name: "ranks", Member: "ada", Score: "1,5" });
@@ -135,10 +140,15 @@ test("creates a sorted set, and adds, rescores and deletes its members", async (
   await detail.selectRowAction("ada", "Delete");
   await app.pressInSheet("Delete");
   await expect(app.getText("ada")).toBeHidden();
-  expect(await run("ZRANGE ranks 0 -1 WITHSCORES")).toEqual(["bo", "-2"]);
+  expect(await runCommand("ZRANGE ranks 0 -1 WITHSCORES")).toEqual(["bo", "-2"]);
 });
 
-test("creates a stream, and adds and deletes its entries", async ({ app, server, detail, run }) => {
+test("creates a stream, and adds and deletes its entries", async ({
+  app,
+  server,
+  detail,
+  runCommand,
+}) => {
   await app.connect(server);
   await detail.submitNewKey("Stream", {
     Name: "events",
@@ -157,5 +167,7 @@ test("creates a stream, and adds and deletes its entries", async ({ app, server,
   await detail.selectRowAction("1700000000000-0", "Delete");
   await app.pressInSheet("Delete");
   await expect(detail.getFigure("Entries: 1")).toBeVisible();
-  expect(await run("XRANGE events - +")).toEqual([[expect.any(String), ["a", "1", "a", "2"]]]);
+  expect(await runCommand("XRANGE events - +")).toEqual([
+    [expect.any(String), ["a", "1", "a", "2"]],
+  ]);
 });

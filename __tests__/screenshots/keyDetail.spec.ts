@@ -5,7 +5,7 @@ import { SAMPLE_COMMANDS } from "dev/sampleData";
 
 test.beforeEach(({ redis }) => redis.pipeline(SAMPLE_COMMANDS));
 
-test("string", async ({ app, faultProxy, detail, run, capture }) => {
+test("string", async ({ app, faultProxy, detail, runCommand, capture }) => {
   await app.connect(faultProxy);
   await detail.open("config:checkout");
   await capture("key-string");
@@ -16,7 +16,10 @@ test("string", async ({ app, faultProxy, detail, run, capture }) => {
   await app.getButton("Save").click();
   await capture("key-editor-invalid-json");
 
-  await run("SET config:checkout", String(await run("GET config:checkout")).replace(":3,", ":10,"));
+  await runCommand(
+    "SET config:checkout",
+    String(await runCommand("GET config:checkout")).replace(":3,", ":10,"),
+  );
   await detail.fillFields({ Value: json.replace(": 3,", ": 5,") });
   await capture("key-editor-string");
   await app.getButton("Save").click();
@@ -27,7 +30,7 @@ test("string", async ({ app, faultProxy, detail, run, capture }) => {
   await app.getButton("Save").click();
   await capture("key-editor-no-reply");
   await app.getButton("Retry").click();
-  await run("DEL config:checkout");
+  await runCommand("DEL config:checkout");
   await app.getButton("Save").click();
   await capture("key-editor-key-gone");
   await detail.goBack();
@@ -35,7 +38,7 @@ test("string", async ({ app, faultProxy, detail, run, capture }) => {
   await capture("key-missing");
 });
 
-test("hash", async ({ app, faultProxy, detail, run, capture }) => {
+test("hash", async ({ app, faultProxy, detail, runCommand, capture }) => {
   await app.connect(faultProxy);
   await detail.open("cart:8841");
   await capture("key-hash");
@@ -58,7 +61,7 @@ test("hash", async ({ app, faultProxy, detail, run, capture }) => {
   await app.getText("items").click();
   await capture("key-hash-field");
   await app.pressInSheet("Edit");
-  await run("HDEL cart:8841 items");
+  await runCommand("HDEL cart:8841 items");
   await app.getButton("Save").click();
   await capture("key-editor-field-removed");
   await app.getButton("Reload").click();
@@ -79,7 +82,7 @@ test("hash", async ({ app, faultProxy, detail, run, capture }) => {
   await capture("key-connection-lost");
 });
 
-test("list, set and sorted set", async ({ app, server, detail, run, capture }) => {
+test("list, set and sorted set", async ({ app, server, detail, runCommand, capture }) => {
   await app.connect(server);
   await detail.open("queue:emails");
   await capture("key-list");
@@ -87,7 +90,7 @@ test("list, set and sorted set", async ({ app, server, detail, run, capture }) =
   await capture("key-add-item");
   await detail.goBack();
   await detail.selectRowAction(/order-confirmation/, "Edit");
-  await run("LPOP queue:emails");
+  await runCommand("LPOP queue:emails");
   await app.getButton("Save").click();
   await capture("key-editor-list-changed");
   await app.getButton("Reload").click();
@@ -96,26 +99,26 @@ test("list, set and sorted set", async ({ app, server, detail, run, capture }) =
 
   await detail.open("tags:product:204");
   await capture("key-set");
-  await run("ACL SETUSER default -srem");
+  await runCommand("ACL SETUSER default -srem");
   await detail.selectRowAction(/^(cotton|apparel|organic|summer|bestseller)$/, "Delete");
   await capture("key-delete-member");
   await app.pressInSheet("Delete");
   await capture("key-set-denied");
   await detail.goBack();
 
-  await run("ZADD leaderboard:2027:w02 -inf banned 0.1 guest");
+  await runCommand("ZADD leaderboard:2027:w02 -inf banned 0.1 guest");
   await detail.open("leaderboard:2027:w02");
   await capture("key-sorted-set");
   await app.getText("guest").click();
   await capture("key-sorted-set-member");
   await app.pressInSheet("Edit score");
   await capture("key-editor-score");
-  await run("ZADD leaderboard:2027:w02 25 guest");
+  await runCommand("ZADD leaderboard:2027:w02 25 guest");
   await app.getButton("Save").click();
   await capture("key-editor-score-conflict");
 });
 
-test("stream and new key", async ({ app, server, detail, run, capture }) => {
+test("stream and new key", async ({ app, server, detail, runCommand, capture }) => {
   await app.connect(server);
   await detail.open("events:orders");
   await capture("key-stream");
@@ -125,7 +128,7 @@ test("stream and new key", async ({ app, server, detail, run, capture }) => {
   await capture("key-stream-value");
   await app.pressInSheet("Delete entry");
   await app.pressInSheet("Cancel");
-  await run("XTRIM events:orders MAXLEN 0");
+  await runCommand("XTRIM events:orders MAXLEN 0");
   await app.getButton("Refresh").click();
   await capture("key-stream-empty");
   await app.getButton("Add entry").click();
@@ -143,11 +146,11 @@ test("stream and new key", async ({ app, server, detail, run, capture }) => {
   await capture("key-new-invalid");
 });
 
-test("unusual keys", async ({ app, vectorSetProxy, detail, run, capture }) => {
+test("unusual keys", async ({ app, vectorSetProxy, detail, runCommand, capture }) => {
   const longName = `report:${"2027-01-10:eu-west-1:".repeat(12)}`;
-  await run("SET", longName, "ready");
-  await run("SET export:orders", "order,total\n".repeat(MAX_VALUE_LENGTH / 4));
-  await run("SADD embeddings:products a");
+  await runCommand("SET", longName, "ready");
+  await runCommand("SET export:orders", "order,total\n".repeat(MAX_VALUE_LENGTH / 4));
+  await runCommand("SADD embeddings:products a");
   await app.connect(vectorSetProxy);
   await detail.open("embeddings:products");
   await capture("key-other-type");
@@ -167,13 +170,13 @@ test("unusual keys", async ({ app, vectorSetProxy, detail, run, capture }) => {
   await capture("key-editor-binary");
 });
 
-test("read-only, denied and loading", async ({ app, faultProxy, detail, run, capture }) => {
+test("read-only, denied and loading", async ({ app, faultProxy, detail, runCommand, capture }) => {
   await app.connect({ ...faultProxy, isReadOnly: true });
   await detail.open("cart:8841");
   await capture("key-read-only");
   await detail.goBack();
 
-  await run("ACL SETUSER default -hscan");
+  await runCommand("ACL SETUSER default -hscan");
   await detail.open("cart:8841");
   await capture("key-denied");
   await detail.goBack();
@@ -183,15 +186,15 @@ test("read-only, denied and loading", async ({ app, faultProxy, detail, run, cap
   await capture("key-loading");
 });
 
-test("slow and busy server", async ({ app, server, detail, run, capture }) => {
+test("slow and busy server", async ({ app, server, detail, runCommand, capture }) => {
   await app.connect(server);
   await detail.open("cart:8841");
-  await run("CLIENT PAUSE 10000 WRITE");
-  await detail.selectRowAction(String((await run("HKEYS cart:8841"))[0]), "Delete");
+  await runCommand("CLIENT PAUSE 10000 WRITE");
+  await detail.selectRowAction(String((await runCommand("HKEYS cart:8841"))[0]), "Delete");
   await app.pressInSheet("Delete");
   await expect(app.page.getByRole("progressbar", { name: "Deleting" })).toBeVisible();
   await capture("key-deleting-field");
-  await run("CLIENT UNPAUSE");
+  await runCommand("CLIENT UNPAUSE");
 
   await app.getButton("Add field").click();
   await detail.fillFields({ Field: "note", Value: "gift" });

@@ -23,7 +23,7 @@ export const createBrowserDriver = (stores: SessionStores) => {
       return activity === "idle" && rows.every((row) => row.kind === "group" || row.summary);
     });
 
-  const search = async (pattern: string) => {
+  const searchPattern = async (pattern: string) => {
     await getState().setPattern(pattern);
     await waitUntilLoaded();
   };
@@ -36,7 +36,15 @@ export const createBrowserDriver = (stores: SessionStores) => {
     await waitUntilLoaded();
   };
 
-  return { ...stores, getState, getNames, getSummary, waitUntilLoaded, search, loadAllPages };
+  return {
+    ...stores,
+    getState,
+    getNames,
+    getSummary,
+    waitUntilLoaded,
+    searchPattern,
+    loadAllPages,
+  };
 };
 
 export type BrowserDriver = ReturnType<typeof createBrowserDriver>;
@@ -46,12 +54,12 @@ export const setUpKeyBrowser = (options?: RedisServerOptions) => {
   const redis = setUpRedisServer(options);
   const app = setUpHeadlessApp();
   const link = {} as { proxy: FaultProxy };
-  const run = (line: string, ...moreWords: (string | number)[]) =>
+  const runCommand = (line: string, ...moreWords: (string | number)[]) =>
     runLine(redis.client, line, ...moreWords);
 
   beforeEach(async () => {
     link.proxy = await startFaultProxy(redis.server);
-    await run("CONFIG RESETSTAT");
+    await runCommand("CONFIG RESETSTAT");
   });
   afterEach(() => link.proxy.stop());
 
@@ -66,15 +74,15 @@ export const setUpKeyBrowser = (options?: RedisServerOptions) => {
     redis,
     app,
     link,
-    run,
+    runCommand,
     openBrowser,
-    seed: (prefix: string, keyCount: number) => seedKeys(redis.client, prefix, keyCount),
+    addNumberedKeys: (prefix: string, keyCount: number) => seedKeys(redis.client, prefix, keyCount),
     setKeys: (...names: string[]) =>
       redis.client.pipeline(names.map((name) => ["SET", asBytes(name), 1])),
 
     /** Opens the browser as a user with the ACL `rules`. */
     openBrowserAs: async (rules: string) => {
-      await run(`ACL SETUSER app reset on nopass ${rules}`);
+      await runCommand(`ACL SETUSER app reset on nopass ${rules}`);
       return openBrowser({ username: "app" });
     },
 

@@ -52,14 +52,14 @@ export const showKey = async (stores: SessionStores, name = "key", knownTypeName
 export const setUpKeyDetail = (hasScripting = true) => {
   const context = setUpCommandLayer(hasScripting);
   const app = setUpHeadlessApp();
-  const connect = (settings: Partial<ConnectionSettings> = {}) =>
+  const connectSession = (settings: Partial<ConnectionSettings> = {}) =>
     app.openSession({ ...context.fixture.server, username: "app", ...settings });
   return {
     app,
     context,
-    connect,
-    run: createTestHelpers(context).run,
-    open: async (name?: string, knownTypeName?: string) =>
-      showKey(await connect(), name, knownTypeName),
+    connectSession,
+    runCommand: createTestHelpers(context).runCommand,
+    openKeyDetail: async (name?: string, knownTypeName?: string) =>
+      showKey(await connectSession(), name, knownTypeName),
   };
 };

@@ -78,7 +78,7 @@ export const startBlockingScript = async (server: RedisServer) => {
 interface Fixtures {
   detail: KeyDetailPage;
   /** Runs `line`, split at spaces, and then `moreWords` as one command of a second client. */
-  run: (line: string, ...moreWords: (string | number)[]) => Promise<Reply>;
+  runCommand: (line: string, ...moreWords: (string | number)[]) => Promise<Reply>;
   /** A proxy to the server that reports each set as a "vectorset", which older servers lack. */
   vectorSetProxy: SocketAddress;
 }
@@ -86,7 +86,7 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   detail: ({ app }, provide) => provide(new KeyDetailPage(app)),
 
-  run: ({ redis }, provide) =>
+  runCommand: ({ redis }, provide) =>
     provide((line, ...moreWords) => sendWords(redis, ...line.split(" "), ...moreWords)),
 
   vectorSetProxy: async ({ server }, provide) => {

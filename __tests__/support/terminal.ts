@@ -17,7 +17,7 @@ export const createTerminalDriver = (stores: SessionStores) => {
     );
 
   /** Runs `input`, accepts its preview, and returns the outcome of the newest entry. */
-  const run = async (input: string) => {
+  const runCommand = async (input: string) => {
     getState().setDraft(input);
     await getState().submitDraft();
     await getState().runPreview();
@@ -26,7 +26,7 @@ export const createTerminalDriver = (stores: SessionStores) => {
 
   const getHistory = () => stores.history.getEntries(stores.session.connection.id).getState().value;
   const getStatus = () => stores.session.status.getState();
-  return { ...stores, getState, getOutcomes, getHistory, getStatus, run };
+  return { ...stores, getState, getOutcomes, getHistory, getStatus, runCommand };
 };
 
 export type TerminalDriver = ReturnType<typeof createTerminalDriver>;

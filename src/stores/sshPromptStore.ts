@@ -43,24 +43,24 @@ export const createSshPromptStore = (): SshPromptStore =>
     /** Resolves with the answer, or with undefined when the prompt is declined or withdrawn. */
     const enqueuePrompt = <Answer>(
       signal: AbortSignal,
-      createPrompt: (base: PromptBase, settle: (answer: Answer) => void) => SshPrompt,
+      createPrompt: (base: PromptBase, settlePrompt: (answer: Answer) => void) => SshPrompt,
     ): Promise<Answer | undefined> =>
       new Promise((resolve) => {
         lastPromptId += 1;
         const id = lastPromptId;
-        const settle = (answer?: Answer): void => {
+        const settlePrompt = (answer?: Answer): void => {
           signal.removeEventListener("abort", decline);
           set({ prompts: get().prompts.filter((prompt) => prompt.id !== id) });
           resolve(answer);
         };
-        const decline = (): void => settle();
+        const decline = (): void => settlePrompt();
 
         if (signal.aborted) {
           decline();
           return;
         }
         signal.addEventListener("abort", decline);
-        set({ prompts: [...get().prompts, createPrompt({ id, decline }, settle)] });
+        set({ prompts: [...get().prompts, createPrompt({ id, decline }, settlePrompt)] });
       });
 
     /** Sessions that wait for the same key of one bastion share a single acceptance. */
@@ -73,14 +73,14 @@ export const createSshPromptStore = (): SshPromptStore =>
     return {
       prompts: [],
       confirmHostKey: async (question, signal) => {
-        const isAccepted = await enqueuePrompt<true>(signal, (base, settle) => ({
+        const isAccepted = await enqueuePrompt<true>(signal, (base, settlePrompt) => ({
           ...base,
           kind: "hostKey",
           question,
           accept: () => {
             // A sheet stays tappable while it closes, also after its prompt was declined.
             if (get().prompts.some(({ id }) => id === base.id)) {
-              settle(true);
+              settlePrompt(true);
               acceptDuplicate(question);
             }
           },

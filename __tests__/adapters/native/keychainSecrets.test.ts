@@ -46,9 +46,12 @@ describe("keychainSecrets", () => {
   it.each([
     ["set", () => keychainSecrets.set("first", "1")],
     ["remove", () => keychainSecrets.remove("first")],
-  ])("rejects %s when the library reports a failure by returning false", async (_name, run) => {
-    mockIsWritable = false;
+  ])(
+    "rejects %s when the library reports a failure by returning false",
+    async (_name, runOperation) => {
+      mockIsWritable = false;
 
-    await expect(run()).rejects.toThrow("returned false");
-  });
+      await expect(runOperation()).rejects.toThrow("returned false");
+    },
+  );
 });

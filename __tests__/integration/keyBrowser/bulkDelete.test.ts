@@ -5,15 +5,23 @@ import { COMMAND_TIMEOUT_MS } from "config/limits";
 import { asBytes, encodeUtf8 } from "helpers/bytes";
 import { DELETE_BATCH_SIZE } from "services/keys/keyLimits";
 
-const { app, link, run, seed, setKeys, openBrowser, openBrowserAs, getCallCount } =
-  setUpKeyBrowser();
+const {
+  app,
+  link,
+  runCommand,
+  addNumberedKeys,
+  setKeys,
+  openBrowser,
+  openBrowserAs,
+  getCallCount,
+} = setUpKeyBrowser();
 
 const KEY_COUNT = 4 * DELETE_BATCH_SIZE;
 
 const getDeleteState = (browser: BrowserDriver) => browser.getState().bulkDelete.getState();
 
 const prepareMatching = async (browser: BrowserDriver, pattern: string) => {
-  await browser.search(pattern);
+  await browser.searchPattern(pattern);
   await browser.getState().prepareDeleteMatching();
 };
 
@@ -42,7 +50,7 @@ describe("deleting selected keys", () => {
     getDeleteState(browser).prepareSelected(names.map(asBytes));
 
     expect(await confirmDelete(browser)).toMatchObject({ deletedCount: names.length });
-    expect(await run("KEYS *")).toEqual(["kept"]);
+    expect(await runCommand("KEYS *")).toEqual(["kept"]);
     expect(browser.getNames()).toEqual(["kept"]);
   });
 
@@ -50,7 +58,7 @@ describe("deleting selected keys", () => {
     [10, false],
     [11, true],
   ])("with %d keys has needsTypedConfirmation %s", async (keyCount, needsTypedConfirmation) => {
-    await seed("key:", keyCount);
+    await addNumberedKeys("key:", keyCount);
     const browser = await openBrowser();
     getDeleteState(browser).prepareSelected(browser.getNames());
 
@@ -63,12 +71,12 @@ describe("deleting selected keys", () => {
     getDeleteState(browser).prepareSelected(browser.getNames());
 
     expect(await confirmDelete(browser)).toMatchObject({ error: { code: "readOnly" } });
-    expect(await run("DBSIZE")).toBe(1);
+    expect(await runCommand("DBSIZE")).toBe(1);
   });
 });
 
 describe("deleting all matching keys", () => {
-  beforeEach(() => seed("old:", KEY_COUNT));
+  beforeEach(() => addNumberedKeys("old:", KEY_COUNT));
 
   it("deletes the matches beyond the loaded page, and no other key", async () => {
     await setKeys("kept");
@@ -76,7 +84,7 @@ describe("deleting all matching keys", () => {
     await prepareMatching(browser, "old:*");
 
     expect(await confirmDelete(browser)).toMatchObject({ deletedCount: KEY_COUNT });
-    expect(await run("KEYS *")).toEqual(["kept"]);
+    expect(await runCommand("KEYS *")).toEqual(["kept"]);
   });
 
   it("ends on a complete, empty list", async () => {
@@ -89,7 +97,7 @@ describe("deleting all matching keys", () => {
   });
 
   it("applies the type filter", async () => {
-    await run("SADD old:set member");
+    await runCommand("SADD old:set member");
     const browser = await openBrowser();
     await browser.getState().setTypeFilter("set");
     await prepareMatching(browser, "old:*");
@@ -113,13 +121,13 @@ describe("deleting all matching keys", () => {
     await setKeys("old:late");
     await confirmDelete(browser);
 
-    expect(await run("KEYS *")).toEqual(["old:late"]);
+    expect(await runCommand("KEYS *")).toEqual(["old:late"]);
   });
 
   it("reports keys that were already gone apart from deleted ones", async () => {
     const browser = await openBrowser();
     await prepareMatching(browser, "old:*");
-    await run("DEL old:1 old:2");
+    await runCommand("DEL old:1 old:2");
 
     expect(await confirmDelete(browser)).toMatchObject({
       deletedCount: KEY_COUNT - 2,
@@ -157,11 +165,11 @@ describe("deleting all matching keys", () => {
 
     const remainingCount = KEY_COUNT - DELETE_BATCH_SIZE;
     expect(await pendingResult).toMatchObject({ deletedCount: DELETE_BATCH_SIZE, remainingCount });
-    expect(await run("DBSIZE")).toBe(remainingCount);
+    expect(await runCommand("DBSIZE")).toBe(remainingCount);
   });
 
   it.each<[string, (browser: BrowserDriver) => Promise<void>]>([
-    ["the pattern changes", (browser) => browser.search("other:*")],
+    ["the pattern changes", (browser) => browser.searchPattern("other:*")],
     ["the DB is switched", (browser) => browser.session.selectDatabase(1)],
     ["the list is hidden", (browser) => browser.getState().setVisible(false)],
   ])("drops an unconfirmed plan when %s", async (_change, applyChange) => {
@@ -170,12 +178,12 @@ describe("deleting all matching keys", () => {
     await applyChange(browser);
 
     expect(await confirmDelete(browser)).toBeUndefined();
-    expect(await run("DBSIZE")).toBe(KEY_COUNT);
+    expect(await runCommand("DBSIZE")).toBe(KEY_COUNT);
   });
 
   it("touches no key of the new DB when the DB is switched midway", async () => {
-    await run("SWAPDB 0 1");
-    await seed("old:", KEY_COUNT);
+    await runCommand("SWAPDB 0 1");
+    await addNumberedKeys("old:", KEY_COUNT);
     const browser = await openBrowser();
     await prepareMatching(browser, "old:*");
     runAfterFirstBatch(browser, () => void browser.session.selectDatabase(1));
@@ -185,7 +193,7 @@ describe("deleting all matching keys", () => {
       deletedCount: DELETE_BATCH_SIZE,
       remainingCount,
     });
-    expect(await run("DBSIZE")).toBe(remainingCount);
+    expect(await runCommand("DBSIZE")).toBe(remainingCount);
     expect(await browser.session.getSender(1).send(["DBSIZE"])).toBe(KEY_COUNT);
   });
 
@@ -214,7 +222,7 @@ describe("deleting all matching keys", () => {
       const browser = await prepareFault("stall");
       installFakeClock();
       const pendingResult = confirmDelete(browser);
-      await waitUntil(async () => (await run("DBSIZE")) === 2 * DELETE_BATCH_SIZE);
+      await waitUntil(async () => (await runCommand("DBSIZE")) === 2 * DELETE_BATCH_SIZE);
       jest.advanceTimersByTime(COMMAND_TIMEOUT_MS);
 
       expect(await pendingResult).toMatchObject(EXPECTED_RESULT);
@@ -227,7 +235,7 @@ describe("deleting all matching keys", () => {
       await browser.waitUntilLoaded();
 
       expect(await getCallCount("unlink")).toBeLessThanOrEqual(2 * DELETE_BATCH_SIZE);
-      expect(await run("DBSIZE")).toBeGreaterThanOrEqual(2 * DELETE_BATCH_SIZE);
+      expect(await runCommand("DBSIZE")).toBeGreaterThanOrEqual(2 * DELETE_BATCH_SIZE);
     });
   });
 });

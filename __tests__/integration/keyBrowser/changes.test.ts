@@ -3,7 +3,8 @@ import { createTerminalDriver } from "__tests__/support/terminal";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { asBytes } from "helpers/bytes";
 
-const { app, link, run, seed, setKeys, openBrowser, getCallCount } = setUpKeyBrowser();
+const { app, link, runCommand, addNumberedKeys, setKeys, openBrowser, getCallCount } =
+  setUpKeyBrowser();
 
 const toChangedEvent = (name: string, expiresAt: number | null = null) =>
   ({ kind: "changed", name: asBytes(name), type: "string", expiresAt }) as const;
@@ -18,8 +19,8 @@ describe("a change made in Key detail", () => {
   });
 
   it("leaves out a created key that does not match the pattern", async () => {
-    const { keyEvents, getNames, search } = await openBrowser();
-    await search("user:*");
+    const { keyEvents, getNames, searchPattern } = await openBrowser();
+    await searchPattern("user:*");
     keyEvents.emit(toChangedEvent("order:1"));
     expect(getNames()).toEqual(["user:1", "user:2", "user:3"]);
   });
@@ -37,15 +38,15 @@ describe("a change made in Key detail", () => {
   });
 
   it("removes a key that was renamed out of the pattern", async () => {
-    const { keyEvents, getNames, search } = await openBrowser();
-    await search("user:*");
+    const { keyEvents, getNames, searchPattern } = await openBrowser();
+    await searchPattern("user:*");
     keyEvents.emit({ kind: "renamed", name: asBytes("user:2"), newName: asBytes("zebra") });
     expect(getNames()).toEqual(["user:1", "user:3"]);
   });
 
   it("removes a deleted key from the rows and from the total", async () => {
     const { keyEvents, getState, getNames } = await openBrowser();
-    await run("DEL user:2");
+    await runCommand("DEL user:2");
     keyEvents.emit({ kind: "removed", name: asBytes("user:2") });
     await waitUntil(() => getState().totalKeyCount === 2);
     expect(getNames()).toEqual(["user:1", "user:3"]);
@@ -58,8 +59,8 @@ describe("a write in the terminal", () => {
     const browser = await openBrowser();
     const terminal = createTerminalDriver(browser);
     await browser.getState().setVisible(false);
-    await terminal.run("DEL deleted");
-    await terminal.run("SADD created member");
+    await terminal.runCommand("DEL deleted");
+    await terminal.runCommand("SADD created member");
     await browser.getState().setVisible(true);
 
     expect(browser.getNames()).toEqual(["created", "kept"]);
@@ -68,18 +69,18 @@ describe("a write in the terminal", () => {
   it("starts no scan while the list is hidden", async () => {
     const browser = await openBrowser();
     await browser.getState().setVisible(false);
-    await createTerminalDriver(browser).run("SET key 1");
+    await createTerminalDriver(browser).runCommand("SET key 1");
 
     expect(await getCallCount("scan")).toBe(1);
   });
 
   it("keeps the loaded pages and their order", async () => {
-    await seed("key:", 1000);
+    await addNumberedKeys("key:", 1000);
     const browser = await openBrowser();
     await browser.getState().loadMore();
     const loadedNames = browser.getState().getLoadedKeyNames();
     await browser.getState().setVisible(false);
-    await createTerminalDriver(browser).run("SET key:1 changed");
+    await createTerminalDriver(browser).runCommand("SET key:1 changed");
     await browser.getState().setVisible(true);
 
     expect(browser.getState().getLoadedKeyNames()).toEqual(loadedNames);
@@ -90,7 +91,7 @@ describe("checking a key whose TTL has run out", () => {
   it("removes the row of an expired key", async () => {
     await setKeys("lock", "other");
     const { getState, getNames } = await openBrowser();
-    await run("PEXPIREAT lock 1");
+    await runCommand("PEXPIREAT lock 1");
     getState().recheckKey(asBytes("lock"));
 
     await waitUntil(() => getState().keyCount === 1);
@@ -98,10 +99,10 @@ describe("checking a key whose TTL has run out", () => {
   });
 
   it("keeps the row of a renewed key", async () => {
-    await run("SET lock 1 EX 600");
+    await runCommand("SET lock 1 EX 600");
     const { getState, getSummary } = await openBrowser();
     const initialSummary = getSummary("lock");
-    await run("PERSIST lock");
+    await runCommand("PERSIST lock");
     getState().recheckKey(asBytes("lock"));
 
     await waitUntil(() => getSummary("lock") !== initialSummary);
@@ -111,9 +112,9 @@ describe("checking a key whose TTL has run out", () => {
 
 describe("a change of the session", () => {
   it("ends a running search and lists only the new DB after a DB switch", async () => {
-    await run("SET other 1");
-    await run("MOVE other 1");
-    await seed("key:", 20_000);
+    await runCommand("SET other 1");
+    await runCommand("MOVE other 1");
+    await addNumberedKeys("key:", 20_000);
     const { session, getState, getNames, waitUntilLoaded } = await openBrowser();
     await Promise.all([getState().searchAll(), session.selectDatabase(1)]);
     await waitUntilLoaded();
@@ -124,8 +125,8 @@ describe("a change of the session", () => {
 
   it("keeps the rows and the pattern when the connection is lost", async () => {
     await setKeys("user:1", "order:1");
-    const { session, getState, getNames, search } = await openBrowser();
-    await search("user:*");
+    const { session, getState, getNames, searchPattern } = await openBrowser();
+    await searchPattern("user:*");
     link.proxy.injectFault({ kind: "cut", direction: "reply", afterByteCount: 0 });
     await getState().refresh();
 
@@ -138,7 +139,7 @@ describe("a change of the session", () => {
     await setKeys("old");
     const { session, getNames, waitUntilLoaded } = await openBrowser();
     session.disconnect();
-    await run("RENAME old new");
+    await runCommand("RENAME old new");
     await app.connect(session.connection.id);
     await waitUntilLoaded();
 

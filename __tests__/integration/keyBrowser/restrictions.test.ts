@@ -9,7 +9,7 @@ import { asBytes } from "helpers/bytes";
 import { matchesPattern } from "redis/keyPattern";
 import { expectArray } from "redis/reply";
 
-const { app, redis, run, setKeys, openBrowser, openBrowserAs } = setUpKeyBrowser({
+const { app, redis, runCommand, setKeys, openBrowser, openBrowserAs } = setUpKeyBrowser({
   serverArguments: ["--lua-time-limit", "10"],
 });
 
@@ -46,8 +46,8 @@ describe("a restricted user", () => {
   });
 
   it("finds a key by its full name without SCAN", async () => {
-    const { getState, getNames, search } = await openBrowserAs("~* +@all -scan");
-    await search("app:1");
+    const { getState, getNames, searchPattern } = await openBrowserAs("~* +@all -scan");
+    await searchPattern("app:1");
     expect(getNames()).toEqual(["app:1"]);
     expect(getState().error).toBeUndefined();
   });
@@ -59,7 +59,7 @@ describe("a server that is busy with a script", () => {
     const scriptClient = await redis.server.connectClient();
     const script = runLine(scriptClient, "EVAL", "while true do end", 0).catch(() => undefined);
     await waitUntil(() =>
-      run("PING").then(
+      runCommand("PING").then(
         () => false,
         (error) => hasErrorCode(error, "busy"),
       ),
@@ -68,7 +68,7 @@ describe("a server that is busy with a script", () => {
     const { error } = getState();
 
     await getState().setVisible(false);
-    await run("SCRIPT KILL");
+    await runCommand("SCRIPT KILL");
     await script;
     await getState().setVisible(true);
 
@@ -104,7 +104,7 @@ describe("matchesPattern", () => {
     await setKeys(...names);
 
     const property = fc.asyncProperty(createText("abc-^[]\\*?"), async (pattern) => {
-      const [, matches] = expectArray(await run("SCAN 0 COUNT 10000 MATCH", pattern));
+      const [, matches] = expectArray(await runCommand("SCAN 0 COUNT 10000 MATCH", pattern));
       expect(names.filter((name) => matchesPattern(pattern, name)).sort()).toEqual(
         expectArray(matches).sort(),
       );

@@ -5,13 +5,13 @@ import { asBytes, encodeUtf8 } from "helpers/bytes";
 import { KEY_PAGE_SIZE } from "services/keys/keyLimits";
 import { selectWiderPattern } from "stores/keyBrowserStore";
 
-const { app, run, seed, setKeys, openBrowser, getCallCount } = setUpKeyBrowser();
+const { app, runCommand, addNumberedKeys, setKeys, openBrowser, getCallCount } = setUpKeyBrowser();
 
 describe("listing keys", () => {
   it("shows each key with its type and expiry, sorted by name", async () => {
     const startTime = Date.now();
-    await run("SET b 1 EX 600");
-    await run("HSET a field 1");
+    await runCommand("SET b 1 EX 600");
+    await runCommand("HSET a field 1");
     const { getState, getSummary } = await openBrowser();
 
     expect(getState().rows).toMatchObject([
@@ -24,7 +24,7 @@ describe("listing keys", () => {
   });
 
   it("loads one page with one SCAN, and never sends KEYS", async () => {
-    await seed("key:", 1000);
+    await addNumberedKeys("key:", 1000);
     const { getState } = await openBrowser();
 
     expect(getState()).toMatchObject({ totalKeyCount: 1000, progress: { isComplete: false } });
@@ -33,7 +33,7 @@ describe("listing keys", () => {
   });
 
   it("uses the SCAN COUNT setting", async () => {
-    await seed("key:", 1000);
+    await addNumberedKeys("key:", 1000);
     await app.stores.settings.getState().update((value) => ({ ...value, scanCount: 600 }));
     const { getState } = await openBrowser();
 
@@ -42,7 +42,7 @@ describe("listing keys", () => {
   });
 
   it("reaches every key once with Load more", async () => {
-    await seed("key:", 1000);
+    await addNumberedKeys("key:", 1000);
     const { getState, loadAllPages } = await openBrowser();
     await loadAllPages();
 
@@ -50,7 +50,7 @@ describe("listing keys", () => {
   });
 
   it("adds the next page below the loaded rows", async () => {
-    await seed("key:", 1000);
+    await addNumberedKeys("key:", 1000);
     const { getState } = await openBrowser();
     const firstNames = getState().getLoadedKeyNames();
     await getState().loadMore();
@@ -59,7 +59,7 @@ describe("listing keys", () => {
   });
 
   it("returns to the first page on refresh", async () => {
-    await seed("key:", 1000);
+    await addNumberedKeys("key:", 1000);
     const { getState, loadAllPages } = await openBrowser();
     const firstNames = getState().getLoadedKeyNames();
     await loadAllPages();
@@ -88,7 +88,7 @@ describe("listing keys", () => {
 describe("filtering keys", () => {
   it("lists only keys of the selected type", async () => {
     await setKeys("string");
-    await run("SADD set member");
+    await runCommand("SADD set member");
     const { getState, getNames } = await openBrowser();
     await getState().setTypeFilter("set");
 
@@ -96,12 +96,12 @@ describe("filtering keys", () => {
   });
 
   it("continues a type filter from its cursor with Load more", async () => {
-    await seed("key:", 1000);
-    await run("SADD set member");
+    await addNumberedKeys("key:", 1000);
+    await runCommand("SADD set member");
     const { getState } = await openBrowser();
     await getState().setTypeFilter("string");
     const firstPageKeyCount = getState().keyCount;
-    await run("CONFIG RESETSTAT");
+    await runCommand("CONFIG RESETSTAT");
     await getState().loadMore();
 
     expect(getState().keyCount).toBeGreaterThanOrEqual(firstPageKeyCount + 200);
@@ -109,16 +109,16 @@ describe("filtering keys", () => {
   });
 
   it("continues through empty pages, and is never complete without the one match", async () => {
-    await seed("key:", 40_000);
+    await addNumberedKeys("key:", 40_000);
     await setKeys("invoice:1");
-    const { keyBrowser, getNames, search, loadAllPages } = await openBrowser();
+    const { keyBrowser, getNames, searchPattern, loadAllPages } = await openBrowser();
     const completeKeyCounts = new Set<number>();
     keyBrowser.subscribe(({ progress, keyCount }) => {
       if (progress.isComplete) {
         completeKeyCounts.add(keyCount);
       }
     });
-    await search("invoice:*");
+    await searchPattern("invoice:*");
     await loadAllPages();
 
     expect(getNames()).toEqual(["invoice:1"]);
@@ -127,28 +127,28 @@ describe("filtering keys", () => {
 
   it("shows no row of a superseded search", async () => {
     await setKeys("order:1", "user:1");
-    const { keyBrowser, getState, search } = await openBrowser();
+    const { keyBrowser, getState, searchPattern } = await openBrowser();
     const supersededSearch = getState().setPattern("order:*");
     const shownNames = new Set<string>();
     keyBrowser.subscribe(({ rows }) => rows.forEach(({ name }) => shownNames.add(name)));
-    await Promise.all([search("user:*"), supersededSearch]);
+    await Promise.all([searchPattern("user:*"), supersededSearch]);
 
     expect([...shownNames]).toEqual(["user:1"]);
   });
 
   it("lists the key named like the pattern before the pattern's matches", async () => {
     await setKeys("a1", "a[1]", "a2");
-    const { getNames, search } = await openBrowser();
-    await search("a[1]");
+    const { getNames, searchPattern } = await openBrowser();
+    await searchPattern("a[1]");
 
     expect(getNames()).toEqual(["a[1]", "a1"]);
   });
 
   it("finds a full name among 40,000 keys in the first round trip", async () => {
-    await seed("key:", 40_000);
-    const { getState, getNames, search } = await openBrowser();
-    await run("CONFIG RESETSTAT");
-    await search("key:31337");
+    await addNumberedKeys("key:", 40_000);
+    const { getState, getNames, searchPattern } = await openBrowser();
+    await runCommand("CONFIG RESETSTAT");
+    await searchPattern("key:31337");
 
     expect(getNames()).toEqual(["key:31337"]);
     expect(getState().progress.isComplete).toBe(true);
@@ -157,9 +157,9 @@ describe("filtering keys", () => {
 
   it("leaves out an exact name of another type", async () => {
     await setKeys("name");
-    const { getState, getNames, search } = await openBrowser();
+    const { getState, getNames, searchPattern } = await openBrowser();
     await getState().setTypeFilter("hash");
-    await search("name");
+    await searchPattern("name");
 
     expect(getNames()).toEqual([]);
   });
@@ -174,7 +174,7 @@ describe("filtering keys", () => {
 
 describe("searching all keys", () => {
   it("scans to the end", async () => {
-    await seed("key:", 20_000);
+    await addNumberedKeys("key:", 20_000);
     const { getState } = await openBrowser();
     await getState().searchAll();
 
@@ -182,10 +182,10 @@ describe("searching all keys", () => {
   });
 
   it("reads types only for the revealed pages", async () => {
-    await seed("key:", 20_000);
+    await addNumberedKeys("key:", 20_000);
     const { getState, waitUntilLoaded } = await openBrowser();
     await getState().searchAll();
-    await run("CONFIG RESETSTAT");
+    await runCommand("CONFIG RESETSTAT");
     getState().showMoreRows();
     await waitUntilLoaded();
 
@@ -194,7 +194,7 @@ describe("searching all keys", () => {
   });
 
   it("loses no key when it is stopped with a reply in flight and resumed", async () => {
-    await seed("key:", 5000);
+    await addNumberedKeys("key:", 5000);
     const { getState } = await openBrowser();
     const stoppedSearch = getState().searchAll();
     getState().stopScan();
@@ -209,18 +209,18 @@ describe("searching all keys", () => {
 describe("grouping", () => {
   it("stays on for the next search", async () => {
     await setKeys("user:1", "user:2", "order:1", "order:2");
-    const { getState, search } = await openBrowser();
+    const { getState, searchPattern } = await openBrowser();
     getState().setGrouped(true);
-    await search("user:*");
+    await searchPattern("user:*");
 
     expect(getState().rows).toMatchObject([{ kind: "group", name: "user:", keyCount: 2 }]);
   });
 
   it("loads the types of the keys in an expanded group", async () => {
     await setKeys("user:1", "user:2");
-    const { getState, getSummary, search, waitUntilLoaded } = await openBrowser();
+    const { getState, getSummary, searchPattern, waitUntilLoaded } = await openBrowser();
     getState().setGrouped(true);
-    await search("user:*");
+    await searchPattern("user:*");
     getState().toggleGroup(asBytes("user:"));
     await waitUntilLoaded();
 

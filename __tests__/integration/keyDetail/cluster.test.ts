@@ -32,9 +32,11 @@ describe("a key of another cluster node", () => {
   });
 
   it("names its owner when it is searched by its full name", async () => {
-    const { getState, search } = createBrowserDriver(await app.openSession(otherNode.server));
+    const { getState, searchPattern } = createBrowserDriver(
+      await app.openSession(otherNode.server),
+    );
     await getState().setVisible(true);
-    await search("cart:9");
+    await searchPattern("cart:9");
     expect(getState().progress.redirection?.details.address).toBe(getOwnerAddress());
   });
 

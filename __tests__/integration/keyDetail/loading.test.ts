@@ -10,14 +10,14 @@ import { KEY_TYPES } from "redis/commands/keyTypes";
 import { toFilterPattern } from "services/keyEditing/inputRules";
 import { canRemoveElement, findEditableValue } from "services/keyEditing/keyElements";
 
-const { app, context, connect, run, open } = setUpKeyDetail();
+const { app, context, connectSession, runCommand, openKeyDetail } = setUpKeyDetail();
 
 describe("opening a key", () => {
   it.each(KEY_TYPES)("takes one round trip for a %s whose type is known", async (type) => {
-    await run(SEED_LINES[type]);
+    await runCommand(SEED_LINES[type]);
     const proxy = await startFaultProxy(context.fixture.server);
     try {
-      const stores = await connect(proxy);
+      const stores = await connectSession(proxy);
       await waitUntil(() => stores.session.status.getState().serverDetails);
       await stores.keyBrowser.getState().setVisible(true);
       proxy.resetRoundTripCount();
@@ -29,15 +29,15 @@ describe("opening a key", () => {
   });
 
   it("shows the current type of a key that was listed as another", async () => {
-    await run(SEED_LINES.list);
-    const { getState } = await open("key", "hash");
+    await runCommand(SEED_LINES.list);
+    const { getState } = await openKeyDetail("key", "hash");
     expect(getState()).toMatchObject({ typeName: "list", key: { content: { type: "list" } } });
   });
 
   it("reports a denied key, and loads it on Refresh once it is allowed", async () => {
-    await run("SET key a");
+    await runCommand("SET key a");
     await context.setUserRules("resetkeys", "~other:*");
-    const { openKey, getState } = await open();
+    const { openKey, getState } = await openKeyDetail();
     expect(getState()).toMatchObject({ key: undefined, loadError: { code: "noPermission" } });
     await context.setUserRules("allkeys");
     await openKey.refresh();
@@ -45,23 +45,23 @@ describe("opening a key", () => {
   });
 
   it("allows deleting, but not editing, a hash field whose value is truncated", async () => {
-    await run("HSET key a", "x".repeat(MAX_VALUE_LENGTH + 1));
-    const element = (await open()).getElement(0);
+    await runCommand("HSET key a", "x".repeat(MAX_VALUE_LENGTH + 1));
+    const element = (await openKeyDetail()).getElement(0);
     expect([canRemoveElement(element), findEditableValue(element)]).toEqual([true, undefined]);
   });
 
   it("allows neither deleting nor editing a truncated list item", async () => {
-    await run("RPUSH key", "x".repeat(MAX_VALUE_LENGTH + 1));
-    const element = (await open()).getElement(0);
+    await runCommand("RPUSH key", "x".repeat(MAX_VALUE_LENGTH + 1));
+    const element = (await openKeyDetail()).getElement(0);
     expect([canRemoveElement(element), findEditableValue(element)]).toEqual([false, undefined]);
   });
 });
 
 describe("keeping the open key current", () => {
   it("shows the server's items after a push onto a list that another client has popped", async () => {
-    await run("RPUSH key a b c");
-    const { openKey, getRows, waitForLoad } = await open();
-    await run("LPOP key 2");
+    await runCommand("RPUSH key a b c");
+    const { openKey, getRows, waitForLoad } = await openKeyDetail();
+    await runCommand("LPOP key 2");
     await openKey.addElement({ type: "list", items: [asBytes("d")] }, "right");
     await waitForLoad();
     expect(getRows()).toMatchObject([
@@ -71,25 +71,25 @@ describe("keeping the open key current", () => {
   });
 
   it("reports a deleted key on Refresh, also to the browser", async () => {
-    await run("SET key a");
-    const { openKey, getState, events } = await open();
-    await run("DEL key");
+    await runCommand("SET key a");
+    const { openKey, getState, events } = await openKeyDetail();
+    await runCommand("DEL key");
     await openKey.refresh();
     expect([getState().key, events]).toEqual([null, [{ kind: "removed", name: "key" }]]);
   });
 
   it("finds a missing key again once it has been recreated", async () => {
-    const { openKey, getContent } = await open();
-    await run("SET key again");
+    const { openKey, getContent } = await openKeyDetail();
+    await runCommand("SET key again");
     await openKey.refresh();
     expect(getContent()).toMatchObject({ value: "again" });
   });
 
   it("reloads after a write in the terminal, when the user returns", async () => {
-    await run("SET key a");
-    const { stores, openKey, getContent, waitForLoad } = await open();
+    await runCommand("SET key a");
+    const { stores, openKey, getContent, waitForLoad } = await openKeyDetail();
     openKey.setVisible(false);
-    await createTerminalDriver(stores).run("SET key b");
+    await createTerminalDriver(stores).runCommand("SET key b");
     await waitForLoad();
     expect(getContent()).toMatchObject({ value: "a" });
     openKey.setVisible(true);
@@ -98,16 +98,16 @@ describe("keeping the open key current", () => {
   });
 
   it("does not reload on return when nothing was written", async () => {
-    await run("SET key a");
-    const { openKey, getState } = await open();
+    await runCommand("SET key a");
+    const { openKey, getState } = await openKeyDetail();
     openKey.setVisible(false);
     openKey.setVisible(true);
     expect(getState().runningLoad).toBeUndefined();
   });
 
   it("keeps the loaded value when Refresh fails", async () => {
-    await run("SET key a");
-    const { stores, openKey, getState } = await open();
+    await runCommand("SET key a");
+    const { stores, openKey, getState } = await openKeyDetail();
     stores.session.disconnect();
     await openKey.refresh();
     expect(getState()).toMatchObject({
@@ -117,10 +117,10 @@ describe("keeping the open key current", () => {
   });
 
   it("reloads after a reconnect", async () => {
-    await run("SET key a");
-    const { stores, getContent, waitForLoad } = await open();
+    await runCommand("SET key a");
+    const { stores, getContent, waitForLoad } = await openKeyDetail();
     stores.session.disconnect();
-    await run("SET key b");
+    await runCommand("SET key b");
     await app.connect(stores.session.connection.id);
     await waitForLoad();
     expect(getContent()).toMatchObject({ value: "b" });
@@ -129,47 +129,47 @@ describe("keeping the open key current", () => {
 
 describe("paging and filtering", () => {
   it("loads one page for two simultaneous requests", async () => {
-    await run("RPUSH key", ...createNames("item", 350));
-    const { openKey, getRows } = await open();
+    await runCommand("RPUSH key", ...createNames("item", 350));
+    const { openKey, getRows } = await openKeyDetail();
     await Promise.all([openKey.loadMore(), openKey.loadMore()]);
     expect(getRows()).toHaveLength(200);
   });
 
   it("shows no item twice after the list shifted between pages", async () => {
-    await run("RPUSH key", ...createNames("item", 150));
-    const { openKey, getRows } = await open();
-    await run("LPUSH key first");
+    await runCommand("RPUSH key", ...createNames("item", 150));
+    const { openKey, getRows } = await openKeyDetail();
+    await runCommand("LPUSH key first");
     await openKey.loadMore();
     expect(getRows().map((row) => row["value"])).toEqual(["first", ...createNames("item", 150)]);
   });
 
   it("reports a key that was deleted between pages as missing", async () => {
-    await run("RPUSH key", ...createNames("item", 150));
-    const { openKey, getState } = await open();
-    await run("DEL key");
+    await runCommand("RPUSH key", ...createNames("item", 150));
+    const { openKey, getState } = await openKeyDetail();
+    await runCommand("DEL key");
     await openKey.loadMore();
     expect(getState()).toMatchObject({ key: null, loadError: undefined });
   });
 
   it("shows the new type of a key that was replaced between pages", async () => {
-    await run("RPUSH key", ...createNames("item", 150));
-    const { openKey, getContent, waitForLoad } = await open();
-    await run("SET key a");
+    await runCommand("RPUSH key", ...createNames("item", 150));
+    const { openKey, getContent, waitForLoad } = await openKeyDetail();
+    await runCommand("SET key a");
     await openKey.loadMore();
     await waitForLoad();
     expect(getContent()).toEqual({ type: "string", value: "a" });
   });
 
   it("finds a member beyond the first page by part of its name", async () => {
-    await run("SADD key", ...createNames("member", 2000));
-    const { openKey, getRows } = await open();
+    await runCommand("SADD key", ...createNames("member", 2000));
+    const { openKey, getRows } = await openKeyDetail();
     await openKey.changeQuery({ pattern: toFilterPattern("er1999") });
     expect(getRows().map(({ id }) => id)).toEqual(["member1999"]);
   });
 
   it("never shows the rows of a superseded filter", async () => {
-    await run("SADD key apple banana");
-    const { openKey, getRows } = await open();
+    await runCommand("SADD key apple banana");
+    const { openKey, getRows } = await openKeyDetail();
     const shownIds = new Set<string>();
     openKey.state.subscribe(() =>
       shownIds.add(
@@ -186,21 +186,21 @@ describe("paging and filtering", () => {
   });
 
   it("keeps the filter and the order on Refresh", async () => {
-    await run("ZADD key 1 a1 2 a2 3 b3");
-    const { openKey, getRows } = await open();
+    await runCommand("ZADD key 1 a1 2 a2 3 b3");
+    const { openKey, getRows } = await openKeyDetail();
     await openKey.changeQuery({ pattern: asBytes("a*") });
     await openKey.changeQuery({ isReversed: true });
-    await run("ZADD key 4 a4");
+    await runCommand("ZADD key 4 a4");
     await openKey.refresh();
     expect(getRows().map(({ id }) => id)).toEqual(["a4", "a2", "a1"]);
   });
 
   it("drops the filter when the key has changed type", async () => {
-    await run("SADD key apple");
-    const { openKey, getState, getRows } = await open();
+    await runCommand("SADD key apple");
+    const { openKey, getState, getRows } = await openKeyDetail();
     await openKey.changeQuery({ pattern: asBytes("a*") });
-    await run("DEL key");
-    await run("HSET key field value");
+    await runCommand("DEL key");
+    await runCommand("HSET key field value");
     await openKey.refresh();
     expect([getState().query, getRows().length]).toEqual([{}, 1]);
   });

@@ -25,13 +25,13 @@ const ADDITIONS: NewKeyContent[] = [
 ];
 
 describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScripting }) => {
-  const { app, context, connect, run, open } = setUpKeyDetail(hasScripting);
+  const { app, context, connectSession, runCommand, openKeyDetail } = setUpKeyDetail(hasScripting);
 
   describe.each(EDITS)("saving a value of a $type", ({ type, expectedData }) => {
     const openAndEdit = async () => {
-      await run(SEED_LINES[type]);
-      await run("EXPIRE key 1000");
-      const detail = await open();
+      await runCommand(SEED_LINES[type]);
+      await runCommand("EXPIRE key 1000");
+      const detail = await openKeyDetail();
       const edit = { ...detail.createEdit("2"), isRiskConfirmed: true };
       return { ...detail, save: () => detail.openKey.saveValue(edit) };
     };
@@ -39,7 +39,7 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
     it("changes the server and the view", async () => {
       const { save, createEdit } = await openAndEdit();
       await save();
-      expect([await run(READ_LINES[type]), createEdit("").expectedValue]).toEqual([
+      expect([await runCommand(READ_LINES[type]), createEdit("").expectedValue]).toEqual([
         expectedData,
         "2",
       ]);
@@ -47,14 +47,14 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
 
     it("keeps the TTL", async () => {
       await (await openAndEdit()).save();
-      expect(await run("TTL key")).toBeGreaterThan(900);
+      expect(await runCommand("TTL key")).toBeGreaterThan(900);
     });
 
     it("does not recreate a deleted key, and shows it as missing", async () => {
       const { save, getState } = await openAndEdit();
-      await run("DEL key");
+      await runCommand("DEL key");
       await expect(save()).rejects.toMatchObject({ code: "keyGone" });
-      expect([await run("EXISTS key"), getState().key]).toEqual([0, null]);
+      expect([await runCommand("EXISTS key"), getState().key]).toEqual([0, null]);
     });
 
     it("keeps the previous value in the view after an error reply", async () => {
@@ -70,36 +70,36 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
     const { type } = addition;
 
     it("appears in the view once it is added", async () => {
-      await run(SEED_LINES[type]);
-      const { openKey, getRows } = await open();
+      await runCommand(SEED_LINES[type]);
+      const { openKey, getRows } = await openKeyDetail();
       await openKey.addElement(addition);
-      expect(JSON.stringify(await run(READ_LINES[type]))).toContain("new");
+      expect(JSON.stringify(await runCommand(READ_LINES[type]))).toContain("new");
       expect(getRows()).toHaveLength(2);
     });
 
     it("is not added to a key that has been deleted", async () => {
-      await run(SEED_LINES[type]);
-      const { openKey } = await open();
-      await run("DEL key");
+      await runCommand(SEED_LINES[type]);
+      const { openKey } = await openKeyDetail();
+      await runCommand("DEL key");
       await expect(openKey.addElement(addition)).rejects.toMatchObject({ code: "keyGone" });
-      expect(await run("EXISTS key")).toBe(0);
+      expect(await runCommand("EXISTS key")).toBe(0);
     });
 
     it("is added under the new name after a rename", async () => {
-      await run(SEED_LINES[type]);
-      const { openKey } = await open();
+      await runCommand(SEED_LINES[type]);
+      const { openKey } = await openKeyDetail();
       await openKey.rename(asBytes("renamed"));
       await openKey.addElement(addition);
-      expect(JSON.stringify(await run(READ_LINES[type].replace("key", "renamed")))).toContain(
-        "new",
-      );
+      expect(
+        JSON.stringify(await runCommand(READ_LINES[type].replace("key", "renamed"))),
+      ).toContain("new");
     });
 
     it("closes the key with its removal only when the server drops the key", async () => {
-      await run(SEED_LINES[type]);
-      const { openKey, getElement, getState, events } = await open();
+      await runCommand(SEED_LINES[type]);
+      const { openKey, getElement, getState, events } = await openKeyDetail();
       await openKey.removeElement(getElement(0));
-      const isGone = (await run("EXISTS key")) === 0;
+      const isGone = (await runCommand("EXISTS key")) === 0;
       expect([getState().isDeleted, events[0].kind]).toEqual(
         isGone ? [true, "removed"] : [false, "changed"],
       );
@@ -112,11 +112,11 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
       const CHANGE_LINES = { string: "SET key 7", hash: "HSET key a 7", zset: "ZADD key 7 a" };
 
       const causeConflict = async () => {
-        await run(SEED_LINES[type]);
-        const detail = await open();
+        await runCommand(SEED_LINES[type]);
+        const detail = await openKeyDetail();
         const edit = detail.createEdit("2");
         detail.openKey.setVisible(false);
-        await run(CHANGE_LINES[type]);
+        await runCommand(CHANGE_LINES[type]);
         const error = await detail.openKey.saveValue(edit).catch((thrown) => thrown);
         return { ...detail, edit, error };
       };
@@ -124,13 +124,13 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
       it("reports the server's value and writes nothing", async () => {
         const { error } = await causeConflict();
         expect(error).toMatchObject({ code: "conflict", currentValue: "7" });
-        expect(await run(READ_LINES[type])).toContain("7");
+        expect(await runCommand(READ_LINES[type])).toContain("7");
       });
 
       it("is overwritten once the user has seen the server's value", async () => {
         const { openKey, edit, error } = await causeConflict();
         await openKey.saveValue({ ...edit, expectedValue: error.currentValue });
-        expect(await run(READ_LINES[type])).toEqual(expectedData);
+        expect(await runCommand(READ_LINES[type])).toEqual(expectedData);
       });
 
       it("shows the server's value when the user leaves the editor", async () => {
@@ -143,58 +143,58 @@ describe.each(SCRIPTING_MODES)("editing the open key with $mode", ({ hasScriptin
   );
 
   it("leaves a shifted list untouched, also when the session reconnected under the editor", async () => {
-    await run("RPUSH key a b b c");
-    const { stores, openKey, createEdit } = await open();
+    await runCommand("RPUSH key a b b c");
+    const { stores, openKey, createEdit } = await openKeyDetail();
     const edit = { ...createEdit("edited", 1), isRiskConfirmed: true };
     openKey.setVisible(false);
-    await run("LPOP key");
+    await runCommand("LPOP key");
     stores.session.disconnect();
     await app.connect(stores.session.connection.id);
     await expect(openKey.saveValue(edit)).rejects.toMatchObject({ code: "listChanged" });
-    expect(await run(READ_LINES.list)).toEqual(["b", "b", "c"]);
+    expect(await runCommand(READ_LINES.list)).toEqual(["b", "b", "c"]);
   });
 
   it("changes only the edited one of two equal list items", async () => {
-    await run("RPUSH key a b a");
-    const { openKey, createEdit } = await open();
+    await runCommand("RPUSH key a b a");
+    const { openKey, createEdit } = await openKeyDetail();
     await openKey.saveValue({ ...createEdit("edited", 2), isRiskConfirmed: true });
-    expect(await run(READ_LINES.list)).toEqual(["a", "b", "edited"]);
+    expect(await runCommand(READ_LINES.list)).toEqual(["a", "b", "edited"]);
   });
 
   it("changes only the edited bytes of JSON", async () => {
     const json = '{"id":9007199254740993,"2":1.0,"1":"\\u00e9","on":true}';
-    await run("SET key", json);
-    const { openKey, createEdit } = await open();
+    await runCommand("SET key", json);
+    const { openKey, createEdit } = await openKeyDetail();
     const draft = createDraft(asBytes(json), "json");
     await openKey.saveValue(
       createEdit(parseDraft({ ...draft, text: draft.text.replace("true", "false") }).value),
     );
-    expect(await run("GET key")).toBe(json.replace("true", "false"));
+    expect(await runCommand("GET key")).toBe(json.replace("true", "false"));
   });
 
   describe.each(NEW_KEY_CONTENTS)("creating a $type", (content) => {
     it("sets its TTL and tells the browser", async () => {
-      const { stores, events } = await open("other");
+      const { stores, events } = await openKeyDetail("other");
       await stores.keyDetail.getState().createKey({ name: KEY, content, ttlSeconds: 1000 }, 0);
-      expect(await run("TTL key")).toBeGreaterThan(900);
+      expect(await runCommand("TTL key")).toBeGreaterThan(900);
       expect(events).toEqual([
         { kind: "changed", name: "key", type: content.type, expiresAt: expect.any(Number) },
       ]);
     });
 
     it("is refused for an existing name", async () => {
-      await run("SET key theirs");
-      const creation = (await connect()).keyDetail
+      await runCommand("SET key theirs");
+      const creation = (await connectSession()).keyDetail
         .getState()
         .createKey({ name: KEY, content, ttlSeconds: undefined }, 0);
       await expect(creation).rejects.toMatchObject({ code: "keyExists" });
-      expect(await run("GET key")).toBe("theirs");
+      expect(await runCommand("GET key")).toBe("theirs");
     });
   });
 });
 
 describe("key actions", () => {
-  const { app, context, connect, run, open } = setUpKeyDetail();
+  const { app, context, connectSession, runCommand, openKeyDetail } = setUpKeyDetail();
 
   it.each([
     ["binary", "u:\x92\x00\xff"],
@@ -203,12 +203,12 @@ describe("key actions", () => {
     ["Cyrillic", encodeUtf8("заказ:1")],
     ["10,000-byte", "k".repeat(10_000)],
   ])("renames and deletes a key with a %s name, and tells the browser", async (_, name) => {
-    await run("SET", name, "a");
-    const { openKey, events } = await open(name);
+    await runCommand("SET", name, "a");
+    const { openKey, events } = await openKeyDetail(name);
     const newName = asBytes(`${name}2`);
     await openKey.rename(newName);
     await openKey.delete();
-    expect(await run("DBSIZE")).toBe(0);
+    expect(await runCommand("DBSIZE")).toBe(0);
     expect(events).toEqual([
       { kind: "renamed", name, newName },
       { kind: "removed", name: newName },
@@ -216,42 +216,42 @@ describe("key actions", () => {
   });
 
   it("keeps the name when the new one is taken", async () => {
-    await run("MSET key mine new theirs");
-    const { openKey, getState } = await open();
+    await runCommand("MSET key mine new theirs");
+    const { openKey, getState } = await openKeyDetail();
     await expect(openKey.rename(NEW)).rejects.toMatchObject({ code: "keyExists" });
-    expect([getState().name, await run("GET new")]).toEqual(["key", "theirs"]);
+    expect([getState().name, await runCommand("GET new")]).toEqual(["key", "theirs"]);
   });
 
   it("tells the browser of a removed TTL", async () => {
-    await run("SET key a EX 1000");
-    const { openKey, events } = await open();
+    await runCommand("SET key a EX 1000");
+    const { openKey, events } = await openKeyDetail();
     await openKey.setTtl(null);
-    expect(await run("TTL key")).toBe(-1);
+    expect(await runCommand("TTL key")).toBe(-1);
     expect(events).toEqual([{ kind: "changed", name: "key", type: "string", expiresAt: null }]);
   });
 
   it("updates the memory usage after a write", async () => {
-    await run("SET key a");
-    const { openKey, createEdit, getState } = await open();
+    await runCommand("SET key a");
+    const { openKey, createEdit, getState } = await openKeyDetail();
     await openKey.saveValue(createEdit("x".repeat(5000)));
     await waitUntil(() => getState().key.memoryByteCount > 5000);
-    expect(getState().key.memoryByteCount).toBe(await run("MEMORY USAGE key"));
+    expect(getState().key.memoryByteCount).toBe(await runCommand("MEMORY USAGE key"));
   });
 
   it("writes nothing after the DB was switched", async () => {
-    await run("SET key a");
+    await runCommand("SET key a");
     await context.setUserRules("+select");
-    const { stores, openKey } = await open();
+    const { stores, openKey } = await openKeyDetail();
     await stores.session.selectDatabase(1);
     await expect(openKey.delete()).rejects.toMatchObject({ code: "databaseChanged" });
-    expect(await run("GET key")).toBe("a");
+    expect(await runCommand("GET key")).toBe("a");
   });
 
   it("writes nothing on a read-only connection", async () => {
-    await run("SET key a");
-    const { openKey, createEdit } = await showKey(await connect({ isReadOnly: true }));
+    await runCommand("SET key a");
+    const { openKey, createEdit } = await showKey(await connectSession({ isReadOnly: true }));
     await expect(openKey.saveValue(createEdit("b"))).rejects.toMatchObject({ code: "readOnly" });
-    expect(await run("GET key")).toBe("a");
+    expect(await runCommand("GET key")).toBe("a");
   });
 
   describe("when the reply to a save is lost", () => {
@@ -259,9 +259,9 @@ describe("key actions", () => {
     afterEach(() => proxy.stop());
 
     const loseReply = async () => {
-      await run("SET key a");
+      await runCommand("SET key a");
       proxy = await startFaultProxy(context.fixture.server);
-      const detail = await showKey(await connect(proxy));
+      const detail = await showKey(await connectSession(proxy));
       const edit = detail.createEdit("b");
       detail.openKey.setVisible(false);
       proxy.injectFault({ kind: "cut", direction: "reply", afterByteCount: 0 });
@@ -277,7 +277,10 @@ describe("key actions", () => {
       const { stores, openKey, edit, getContent } = await loseReply();
       await app.connect(stores.session.connection.id);
       await openKey.saveValue(edit);
-      expect([getContent(), await run("GET key")]).toEqual([{ type: "string", value: "b" }, "b"]);
+      expect([getContent(), await runCommand("GET key")]).toEqual([
+        { type: "string", value: "b" },
+        "b",
+      ]);
     });
   });
 });

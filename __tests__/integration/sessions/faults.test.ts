@@ -46,7 +46,7 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
   const addConnection = async (server = redis.server) => {
     const { proxy, settings } = await ROUTES[routeName](server);
     const { id } = await context.app.addConnection(settings, context.keySecrets);
-    const connect = () => context.app.connect(id);
+    const connectSession = () => context.app.connect(id);
     const getStatus = () => context.app.stores.sessions.getState().statuses[id];
 
     /** Waits for the error state. A stall shows only when a timeout has passed. */
@@ -57,12 +57,12 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
       }
       await waitUntil(() => getStatus().state === "error");
     };
-    return { proxy, connect, getStatus, waitForError };
+    return { proxy, connectSession, getStatus, waitForError };
   };
 
   const openSession = async (server?) => {
     const route = await addConnection(server);
-    const { session, keyBrowser } = await route.connect();
+    const { session, keyBrowser } = await route.connectSession();
     await waitUntil(() => route.getStatus().serverDetails);
     return { ...route, session, keyBrowser };
   };
@@ -79,24 +79,24 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
   beforeEach(installFakeClock);
 
   it.each(FAULT_KINDS)("recovers on Retry from a %s during the handshake", async (kind) => {
-    const { proxy, connect, getStatus, waitForError } = await addConnection();
+    const { proxy, connectSession, getStatus, waitForError } = await addConnection();
     proxy.injectFault({ kind, direction: "reply", afterByteCount: 3 });
-    void connect();
+    void connectSession();
     await waitForError(kind);
-    await connect();
+    await connectSession();
     expect(getStatus().state).toBe("connected");
   });
 
   it.each(FAULT_KINDS)("never returns part of a reply after a %s", async (kind) => {
     await redis.client.send(["SET", KEY, LARGE_VALUE]);
-    const { proxy, session, connect, waitForError } = await openSession();
+    const { proxy, session, connectSession, waitForError } = await openSession();
     const readValue = () => session.getSender(0).send(["GET", KEY]);
     proxy.injectFault({ kind, direction: "reply", afterByteCount: 100 * KILOBYTE });
     const result = readValue().catch((error) => error);
 
     await waitForError(kind);
     expect(await result).toBeInstanceOf(Error);
-    await connect();
+    await connectSession();
     expect((await readValue()) === LARGE_VALUE).toBe(true);
   });
 
@@ -107,14 +107,14 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
     ["stall", "request", 1],
   ])("reports and never repeats a write after a %s of its %s", async (kind, direction, length) => {
     await redis.client.send(["RPUSH", KEY, 1]);
-    const { proxy, session, connect, waitForError } = await openSession();
+    const { proxy, session, connectSession, waitForError } = await openSession();
     const sender = session.getSender(0);
     const { content: list } = await openKey(sender, KEY, "list");
     proxy.injectFault({ kind, direction, afterByteCount: 1 });
     const result = pushListItem(sender, list, "right", KEY).catch((error) => error.code);
 
     await waitForError(kind);
-    await connect();
+    await connectSession();
     expect([await result, await redis.client.send(["LLEN", KEY])]).toEqual([
       "writeOutcomeUnknown",
       length,
@@ -122,13 +122,13 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
   });
 
   it.each(FAULT_KINDS)("sends no further batch of a bulk delete after a %s", async (kind) => {
-    const { proxy, connect, waitForError, bulkDelete } = await prepareBulkDelete();
+    const { proxy, connectSession, waitForError, bulkDelete } = await prepareBulkDelete();
     proxy.injectFault({ kind, direction: "reply", afterByteCount: 1 });
     const deleting = bulkDelete.getState().confirm();
 
     await waitForError(kind);
     await deleting;
-    await connect();
+    await connectSession();
     expect(bulkDelete.getState().operation.result).toMatchObject({
       unknownCount: DELETE_BATCH_SIZE,
       remainingCount: DELETE_BATCH_SIZE,
@@ -155,22 +155,22 @@ describe.each(Object.keys(ROUTES))("over %s", (routeName) => {
   it("connects and writes once on a slow link", async () => {
     jest.useRealTimers();
     await redis.client.send(["RPUSH", KEY, 1]);
-    const { proxy, connect } = await addConnection();
+    const { proxy, connectSession } = await addConnection();
     proxy.setRoundTripTime(200);
-    const sender = (await connect()).session.getSender(0);
+    const sender = (await connectSession()).session.getSender(0);
     await pushListItem(sender, (await openKey(sender, KEY, "list")).content, "right", LARGE_VALUE);
     expect(await redis.client.send(["LLEN", KEY])).toBe(2);
   });
 
   it("returns to the open DB after the server restarts", async () => {
     const server = await startRedisServer();
-    const { session, connect, getStatus } = await openSession(server);
+    const { session, connectSession, getStatus } = await openSession(server);
     await session.selectDatabase(9);
     await server.stop();
     await waitUntil(() => getStatus().state === "error");
 
     const restartedServer = context.stopAfterTest(await startRedisServer({ port: server.port }));
-    await connect();
+    await connectSession();
     await session.getSender(9).send(["SET", KEY, 1]);
     const keyspace = await (await restartedServer.connectClient()).send(["INFO", "keyspace"]);
     expect(keyspace.match(/^db\d+/gm)).toEqual(["db9"]);

@@ -20,7 +20,7 @@ beforeEach(async () => {
 describe("dangerous commands", () => {
   /** Starts `input`, and resolves once it waits for a confirmation. */
   const requestConfirmation = async (input: string) => {
-    const finished = terminal.run(input);
+    const finished = terminal.runCommand(input);
     await waitUntil(() => terminal.getState().confirmation);
     return { ...terminal.getState().confirmation!, finished };
   };
@@ -49,7 +49,7 @@ describe("dangerous commands", () => {
   });
 
   it("withdraws the confirmation when the DB changes", async () => {
-    await terminal.run("SELECT 3");
+    await terminal.runCommand("SELECT 3");
     const { answer, finished } = await requestConfirmation("FLUSHDB");
 
     await terminal.session.selectDatabase(0);
@@ -66,7 +66,7 @@ describe("dangerous commands", () => {
 
   it("does not ask when confirmDangerous is off", async () => {
     await context.disableConfirmation();
-    expect(await terminal.run("FLUSHDB")).toBe("OK");
+    expect(await terminal.runCommand("FLUSHDB")).toBe("OK");
   });
 });
 
@@ -74,27 +74,27 @@ describe("refused commands", () => {
   it.each(["HELLO 3", "CLIENT REPLY OFF", "SYNC", "PSUBSCRIBE *", "MONITOR"])(
     "leaves the connection usable after %s",
     async (line) => {
-      await terminal.run(line);
+      await terminal.runCommand(line);
       expect(terminal.getState().entries[0]?.error).toMatchObject({ domain: "terminal" });
-      expect(await terminal.run("GET missing")).toBe("(nil)");
+      expect(await terminal.runCommand("GET missing")).toBe("(nil)");
     },
   );
 
   it("keeps the transaction open after refusing SELECT", async () => {
-    expect(await terminal.run("MULTI\nSELECT 1")).toBe("selectInTransaction");
-    expect(await terminal.run("PING\nEXEC")).toBe("1) PONG");
+    expect(await terminal.runCommand("MULTI\nSELECT 1")).toBe("selectInTransaction");
+    expect(await terminal.runCommand("PING\nEXEC")).toBe("1) PONG");
   });
 
   it("refuses a write on a read-only connection without asking for confirmation", async () => {
     await sendLine("SET a 1");
     const readOnlyTerminal = await context.openTerminal({ ...redis.server, isReadOnly: true });
 
-    expect(await readOnlyTerminal.run("FLUSHDB")).toBe("readOnly");
-    expect(await readOnlyTerminal.run("GET a")).toBe('"1"');
+    expect(await readOnlyTerminal.runCommand("FLUSHDB")).toBe("readOnly");
+    expect(await readOnlyTerminal.runCommand("GET a")).toBe('"1"');
   });
 
   it("sends nothing when any line has typographic quotes", async () => {
-    await terminal.run("SET a 1\nSET k “a b”");
+    await terminal.runCommand("SET a 1\nSET k “a b”");
 
     expect(terminal.getState().inputError).toEqual({ code: "typographicQuotes", lineNumber: 2 });
     expect(await sendLine("DBSIZE")).toBe(0);
@@ -111,7 +111,7 @@ describe("several lines", () => {
   });
 
   it("stops at the first error and returns the rest to the input", async () => {
-    await terminal.run("SET a x\nINCR a\nSET b 1\nSET c 1");
+    await terminal.runCommand("SET a x\nINCR a\nSET b 1\nSET c 1");
 
     expect(terminal.getOutcomes()).toEqual([
       "OK",
@@ -123,7 +123,7 @@ describe("several lines", () => {
 
   it("returns a skipped line with its secret and the arguments after it", async () => {
     const skippedLine = `ACL SETUSER app >${REDIS_PASSWORD} ~app:*`;
-    await terminal.run(`PING\r\n\r\nINCR\r\n${skippedLine}`);
+    await terminal.runCommand(`PING\r\n\r\nINCR\r\n${skippedLine}`);
 
     expect(terminal.getState().draft.text).toBe(skippedLine);
   });
@@ -140,8 +140,8 @@ describe("several lines", () => {
   });
 
   it("runs no previewed line outside a transaction that was discarded meanwhile", async () => {
-    const clientId = (await terminal.run("CLIENT ID"))?.replace("(integer) ", "");
-    await terminal.run("MULTI");
+    const clientId = (await terminal.runCommand("CLIENT ID"))?.replace("(integer) ", "");
+    await terminal.runCommand("MULTI");
     terminal.getState().setDraft("SET a 1\nEXEC");
     await terminal.getState().submitDraft();
 
@@ -153,7 +153,7 @@ describe("several lines", () => {
   });
 
   it("sends no later line to a DB that the header selected meanwhile", async () => {
-    const finished = terminal.run("BLPOP q 0\nSET a 1");
+    const finished = terminal.runCommand("BLPOP q 0\nSET a 1");
     await waitUntil(
       async () => (await fetchInfo(redis.client)).get("blocked_clients")?.value === "1",
     );
@@ -181,7 +181,7 @@ describe("key events", () => {
   ])("after %j, the keys are invalidated %d times", async (input, expectedCount) => {
     const kinds: string[] = [];
     terminal.keyEvents.subscribe((event) => kinds.push(event.kind));
-    await terminal.run(input);
+    await terminal.runCommand(input);
 
     expect(kinds).toEqual(Array(expectedCount).fill("invalidated"));
   });
@@ -215,7 +215,7 @@ describe("large replies", () => {
 });
 
 describe("COMMAND DOCS", () => {
-  const suggest = (text: string) =>
+  const getSuggestionsFor = (text: string) =>
     getSuggestions(
       { text, cursorIndex: text.length },
       { docs: terminal.getState().docs, keyNames: [] },
@@ -227,7 +227,7 @@ describe("COMMAND DOCS", () => {
     );
     await terminal.getState().loadDocs();
 
-    const { hint } = suggest("ZRANGE z 0 9 LIMIT 0 ");
+    const { hint } = getSuggestionsFor("ZRANGE z 0 9 LIMIT 0 ");
     expect(hint?.parameters[hint.currentIndex ?? -1]).toBe(
       majorVersion >= 7 ? "[LIMIT offset count]" : undefined,
     );
@@ -235,7 +235,7 @@ describe("COMMAND DOCS", () => {
 
   it("completes subcommands on every version", async () => {
     await terminal.getState().loadDocs();
-    expect(suggest("slowlog g").completions).toEqual(["GET"]);
+    expect(getSuggestionsFor("slowlog g").completions).toEqual(["GET"]);
   });
 
   it("is requested only once", async () => {

@@ -24,7 +24,7 @@ describe("the terminal's connection", () => {
 
   it("keeps an open transaction away from the main connection", async () => {
     const terminal = await context.openTerminal(redis.server);
-    await terminal.run("MULTI\nSET a 1");
+    await terminal.runCommand("MULTI\nSET a 1");
 
     expect(await terminal.session.getSender(0).send(["DBSIZE"])).toBe(0);
     expect(terminal.getState().connectionState.queuedCommands).toHaveLength(1);
@@ -32,15 +32,15 @@ describe("the terminal's connection", () => {
 
   it.each(["EXEC", "DISCARD", "EXEC extra"])("ends the transaction at %s", async (line) => {
     const terminal = await context.openTerminal(redis.server);
-    await terminal.run(`MULTI\n${line}`);
+    await terminal.runCommand(`MULTI\n${line}`);
 
     expect(terminal.getState().connectionState.queuedCommands).toBeUndefined();
-    expect(await terminal.run("PING")).toBe("PONG");
+    expect(await terminal.runCommand("PING")).toBe("PONG");
   });
 
   it("keeps a blocking command away from the main connection", async () => {
     const terminal = await context.openTerminal(redis.server);
-    const outcome = terminal.run("BLPOP q 0");
+    const outcome = terminal.runCommand("BLPOP q 0");
     await waitForBlockedClients(1);
 
     await terminal.session.getSender(0).send(parseCommand("RPUSH q job"));
@@ -50,46 +50,46 @@ describe("the terminal's connection", () => {
 
   it("stops a blocking command on the server too", async () => {
     const terminal = await context.openTerminal(redis.server);
-    const outcome = terminal.run("BLPOP q 0");
+    const outcome = terminal.runCommand("BLPOP q 0");
     await waitForBlockedClients(1);
 
     terminal.getState().stopCommand();
 
     expect(await outcome).toBe("stopped");
     await waitForBlockedClients(0);
-    expect(await terminal.run("PING")).toBe("PONG");
+    expect(await terminal.runCommand("PING")).toBe("PONG");
   });
 
   it("sends nothing when stopped while the connection opens", async () => {
     const terminal = await context.openTerminal(redis.server);
-    const outcome = terminal.run("SET a 1");
+    const outcome = terminal.runCommand("SET a 1");
 
     terminal.getState().stopCommand();
 
     expect(await outcome).toBe("stopped");
-    expect(await terminal.run("EXISTS a")).toBe("(integer) 0");
+    expect(await terminal.runCommand("EXISTS a")).toBe("(integer) 0");
   });
 
   it("resets only itself when a blocking command times out", async () => {
     const terminal = await context.openTerminal(redis.server);
     installFakeClock();
-    const outcome = terminal.run("BLPOP q 0");
+    const outcome = terminal.runCommand("BLPOP q 0");
     await waitForBlockedClients(1);
 
     jest.advanceTimersByTime(COMMAND_TIMEOUT_MS);
 
     expect(await outcome).toBe("blockingTimeout");
     expect(terminal.getStatus().state).toBe("connected");
-    expect(await terminal.run("PING")).toBe("PONG");
+    expect(await terminal.runCommand("PING")).toBe("PONG");
   });
 
   it("puts the session in error when another command times out", async () => {
     const terminal = await context.openTerminal(proxy);
-    await terminal.run("PING");
+    await terminal.runCommand("PING");
     await waitUntil(() => terminal.getStatus().serverDetails);
     installFakeClock();
     proxy.injectFault({ kind: "stall", direction: "reply", afterByteCount: 0 });
-    const outcome = terminal.run("SET a 1");
+    const outcome = terminal.runCommand("SET a 1");
     await waitUntil(() => sendLine("EXISTS a"));
 
     jest.advanceTimersByTime(COMMAND_TIMEOUT_MS);
@@ -103,36 +103,36 @@ describe("the terminal's connection", () => {
 
   it.each(["MULTI", "WATCH a"])("reports a connection that is killed after %s", async (line) => {
     const terminal = await context.openTerminal(redis.server);
-    const clientId = (await terminal.run("CLIENT ID"))?.replace("(integer) ", "");
-    await terminal.run(line);
+    const clientId = (await terminal.runCommand("CLIENT ID"))?.replace("(integer) ", "");
+    await terminal.runCommand(line);
 
     await sendLine(`CLIENT KILL ID ${clientId}`);
 
     await waitUntil(() => terminal.getOutcomes().at(-1) === "transactionDiscarded");
-    expect(await terminal.run("PING")).toBe("PONG");
+    expect(await terminal.runCommand("PING")).toBe("PONG");
   });
 
   it("does not call a transaction discarded when the reply to EXEC is lost", async () => {
     const terminal = await context.openTerminal(proxy);
-    await terminal.run("MULTI\nSET a 1");
+    await terminal.runCommand("MULTI\nSET a 1");
     proxy.injectFault({ kind: "cut", direction: "reply", afterByteCount: 0 });
 
-    expect(await terminal.run("EXEC")).toBe("writeOutcomeUnknown");
+    expect(await terminal.runCommand("EXEC")).toBe("writeOutcomeUnknown");
   });
 
   it("discards the transaction when the header switches the DB", async () => {
     const terminal = await context.openTerminal(redis.server);
-    await terminal.run("MULTI\nSET a 1");
+    await terminal.runCommand("MULTI\nSET a 1");
 
     await terminal.session.selectDatabase(2);
 
     expect(terminal.getOutcomes().at(-1)).toBe("transactionDiscarded");
-    expect(await terminal.run("CLIENT INFO")).toContain(" db=2 ");
+    expect(await terminal.runCommand("CLIENT INFO")).toContain(" db=2 ");
   });
 
   it("moves the whole session to the DB of a typed SELECT", async () => {
     const terminal = await context.openTerminal(redis.server);
-    await terminal.run("SELECT 3\nSET a 1");
+    await terminal.runCommand("SELECT 3\nSET a 1");
 
     expect(terminal.getStatus().currentDb).toBe(3);
     expect(await terminal.session.getSender(3).send(["DBSIZE"])).toBe(1);
@@ -141,40 +141,40 @@ describe("the terminal's connection", () => {
   it("keeps the DB when the server rejects SELECT", async () => {
     const terminal = await context.openTerminal(redis.server);
 
-    expect(await terminal.run("SELECT 99")).toContain("out of range");
+    expect(await terminal.runCommand("SELECT 99")).toContain("out of range");
     expect(terminal.getStatus().currentDb).toBe(0);
   });
 
   it.each(["QUIT", "RESET"])("has the saved user and the header's DB after %s", async (line) => {
     await sendLine("ACL SETUSER saved on nopass ~* +@all");
     const terminal = await context.openTerminal({ ...redis.server, username: "saved", dbIndex: 4 });
-    await terminal.run("PING");
+    await terminal.runCommand("PING");
 
-    expect(await terminal.run(line)).toBe("connectionReset");
-    expect(await terminal.run("CLIENT INFO")).toMatch(/ db=4 .* user=saved /);
+    expect(await terminal.runCommand(line)).toBe("connectionReset");
+    expect(await terminal.runCommand("CLIENT INFO")).toMatch(/ db=4 .* user=saved /);
   });
 
   it("reports that a typed login ends with the connection", async () => {
     await sendLine("ACL SETUSER guest on nopass +@all");
     const terminal = await context.openTerminal(redis.server);
-    await terminal.run("AUTH guest any");
+    await terminal.runCommand("AUTH guest any");
 
-    expect(await terminal.run("QUIT")).toBe("loginReset");
+    expect(await terminal.runCommand("QUIT")).toBe("loginReset");
   });
 
   it("prints a wrong typed login and stays connected", async () => {
     const terminal = await context.openTerminal(redis.server);
 
-    expect(await terminal.run("AUTH nobody wrong")).toMatch(/^\(error\) WRONGPASS/);
+    expect(await terminal.runCommand("AUTH nobody wrong")).toMatch(/^\(error\) WRONGPASS/);
     expect(terminal.getStatus().state).toBe("connected");
   });
 
   it("keeps the scrollback and the draft across a lost connection", async () => {
     const terminal = await context.openTerminal(proxy);
-    await terminal.run("PING");
+    await terminal.runCommand("PING");
     proxy.cutConnections();
     await waitUntil(() => terminal.getStatus().state === "error");
-    await terminal.run("ECHO later");
+    await terminal.runCommand("ECHO later");
 
     await terminal.session.connect();
     await terminal.getState().submitDraft();
@@ -190,10 +190,10 @@ describe("the terminal's connection", () => {
     );
     const terminal = await context.openTerminal({ ...redis.server, dbIndex: 5 });
 
-    await terminal.run("GET a");
-    await terminal.run("SCRIPT KILL");
+    await terminal.runCommand("GET a");
+    await terminal.runCommand("SCRIPT KILL");
     await scriptReplies;
-    await terminal.run("CLIENT INFO");
+    await terminal.runCommand("CLIENT INFO");
 
     expect(terminal.getOutcomes()).toEqual([
       expect.stringContaining("BUSY"),

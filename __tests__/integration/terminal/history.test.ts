@@ -19,7 +19,7 @@ const getHistoryCommands = () => terminal.getHistory().map((entry) => entry.comm
 /** Runs each of `lines`, and resolves once the history holds them. */
 const runAndStore = async (...lines: string[]) => {
   for (const line of lines) {
-    await terminal.run(line);
+    await terminal.runCommand(line);
   }
   await terminal.history.getEntries(terminal.session.connection.id).getState().load();
 };
@@ -73,7 +73,7 @@ describe("history", () => {
 
   it("is deleted with its connection, even while a command is running", async () => {
     await runAndStore("PING");
-    const finished = terminal.run("BLPOP q 0");
+    const finished = terminal.runCommand("BLPOP q 0");
 
     await context.app.stores.deleteConnection(terminal.session.connection.id);
     await finished;

@@ -66,7 +66,7 @@ describe("the terminal compared with redis-cli", () => {
     const terminal = await context.openTerminal(appSide.server);
     let output = "";
     for (const line of lines) {
-      const outcome = await terminal.run(line);
+      const outcome = await terminal.runCommand(line);
       output += `${terminal.getState().inputError ? INVALID_INPUT : outcome}\n`;
     }
     return output;

@@ -45,7 +45,7 @@ const DOCS: CommandDocs = new Map(
 const KEY_NAMES = [...["old:user:1", "user:1", "user 2"].map(encodeUtf8), asBytes("user\xff")];
 
 /** The cursor is at the "|" in `text`, or at its end. */
-const suggest = (text: string, docs?: CommandDocs, keyNames = KEY_NAMES) =>
+const getSuggestionsFor = (text: string, docs?: CommandDocs, keyNames = KEY_NAMES) =>
   getSuggestions(
     {
       text: text.replace("|", ""),
@@ -56,15 +56,15 @@ const suggest = (text: string, docs?: CommandDocs, keyNames = KEY_NAMES) =>
 
 describe("completions", () => {
   it("offers frequent commands first", () => {
-    expect(suggest("hg").completions.slice(0, 2)).toEqual(["HGETALL", "HGET"]);
+    expect(getSuggestionsFor("hg").completions.slice(0, 2)).toEqual(["HGETALL", "HGET"]);
   });
 
   it("offers subcommands without COMMAND DOCS", () => {
-    expect(suggest("config re").completions).toEqual(["RESETSTAT", "REWRITE"]);
+    expect(getSuggestionsFor("config re").completions).toEqual(["RESETSTAT", "REWRITE"]);
   });
 
   it("offers quoted key names, prefix matches first", () => {
-    expect(suggest("GET user").completions).toEqual([
+    expect(getSuggestionsFor("GET user").completions).toEqual([
       "user:1",
       '"user 2"',
       '"user\\xff"',
@@ -73,35 +73,39 @@ describe("completions", () => {
   });
 
   it("completes inside an unclosed quote", () => {
-    expect(suggest('GET "user ').completions).toEqual(['"user 2"']);
+    expect(getSuggestionsFor('GET "user ').completions).toEqual(['"user 2"']);
   });
 
   it.each([undefined, DOCS])("offers no key where a value is expected (%#)", (docs) => {
-    expect(suggest("SET k user", docs).completions).toEqual([]);
+    expect(getSuggestionsFor("SET k user", docs).completions).toEqual([]);
   });
 
   it("offers only the options that are still unused, in any order", () => {
-    expect(suggest("SET k v EX 9 ", DOCS).completions).toEqual(["NX", "XX"]);
+    expect(getSuggestionsFor("SET k v EX 9 ", DOCS).completions).toEqual(["NX", "XX"]);
   });
 
   it("offers a key again in a repeated pair", () => {
-    expect(suggest("MSET a 1 user:", DOCS).completions).toContain("user:1");
+    expect(getSuggestionsFor("MSET a 1 user:", DOCS).completions).toContain("user:1");
   });
 
   it("limits the number of completions", () => {
     const keyNames = Array.from({ length: 100 }, (_, index) => asBytes(`k${index}`));
-    expect(suggest("GET k", undefined, keyNames).completions).toHaveLength(MAX_COMPLETION_COUNT);
+    expect(getSuggestionsFor("GET k", undefined, keyNames).completions).toHaveLength(
+      MAX_COMPLETION_COUNT,
+    );
   });
 
   it("accepts a numkeys of billions", () => {
-    expect(suggest("EVAL s 9999999999 user:").completions).toContain("user:1");
+    expect(getSuggestionsFor("EVAL s 9999999999 user:").completions).toContain("user:1");
   });
 
   it("replaces the argument at the cursor and keeps the rest", () => {
-    expect(applyCompletion("SET use value", suggest("SET us|e value"), "user:1")).toEqual({
-      text: "SET user:1 value",
-      cursorIndex: 11,
-    });
+    expect(applyCompletion("SET use value", getSuggestionsFor("SET us|e value"), "user:1")).toEqual(
+      {
+        text: "SET user:1 value",
+        cursorIndex: 11,
+      },
+    );
   });
 });
 
@@ -120,7 +124,7 @@ describe("syntax hint", () => {
     ["EVAL s 2 a ", "[key [key ...]]"],
     ["EVAL s 2 a b ", "[arg [arg ...]]"],
   ])("marks the argument at the cursor of %j", (text, expectedParameter) => {
-    const { hint } = suggest(text, DOCS);
+    const { hint } = getSuggestionsFor(text, DOCS);
     expect(hint?.parameters[hint.currentIndex ?? -1]).toBe(expectedParameter);
   });
 });

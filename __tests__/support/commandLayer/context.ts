@@ -40,11 +40,11 @@ export const interceptSender = (
 
 export const createTestHelpers = (context: CommandLayerContext) => {
   /** Runs `line`, split at spaces, and then `moreWords` as one command of the other client. */
-  const run = (line: string, ...moreWords: (string | number)[]) =>
+  const runCommand = (line: string, ...moreWords: (string | number)[]) =>
     sendWords(context.otherClient, ...line.split(" "), ...moreWords);
 
   return {
-    run,
+    runCommand,
 
     openCollection: async <Type extends CollectionType>(type: Type, query?: CollectionQuery) =>
       (await openKey(context.sender, KEY, type, query)).content as unknown as Collection<Type>,
@@ -64,7 +64,7 @@ export const createTestHelpers = (context: CommandLayerContext) => {
       return interceptSender(context.sender, async (commands) => {
         if (!hasRaced && commands.some(([name]) => name === writeName)) {
           hasRaced = true;
-          await run(line);
+          await runCommand(line);
         }
       });
     },

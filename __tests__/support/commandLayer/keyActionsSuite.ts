@@ -19,33 +19,33 @@ import { openKey } from "redis/commands/openKey";
 const NEW_KEY = asBytes("newKey");
 
 export const describeKeyActions = (context: CommandLayerContext) => {
-  const { run, raceWrite } = createTestHelpers(context);
+  const { runCommand, raceWrite } = createTestHelpers(context);
 
   describe.each(NEW_KEY_CONTENTS)("createKey of a $type", (content) => {
     it("stores the content under that name only", async () => {
-      await run(SEED_LINES[content.type]);
-      const expectedValue = await run(READ_LINES[content.type]);
-      await run("DEL key");
+      await runCommand(SEED_LINES[content.type]);
+      const expectedValue = await runCommand(READ_LINES[content.type]);
+      await runCommand("DEL key");
       await createKey(context.sender, KEY, content);
-      expect(await run(READ_LINES[content.type])).toEqual(expectedValue);
-      expect(await run("KEYS *")).toEqual(["key"]);
+      expect(await runCommand(READ_LINES[content.type])).toEqual(expectedValue);
+      expect(await runCommand("KEYS *")).toEqual(["key"]);
     });
 
     it("sets no TTL by default", async () => {
       await createKey(context.sender, KEY, content);
-      expect(await run("TTL key")).toBe(-1);
+      expect(await runCommand("TTL key")).toBe(-1);
     });
 
     it("sets the TTL", async () => {
       await createKey(context.sender, KEY, content, 1000);
-      expect(await run("TTL key")).toBeGreaterThan(900);
+      expect(await runCommand("TTL key")).toBeGreaterThan(900);
     });
 
     it("refuses an existing key of the same type and leaves its TTL", async () => {
-      await run(SEED_LINES[content.type]);
+      await runCommand(SEED_LINES[content.type]);
       const creation = createKey(context.sender, KEY, content, 1000);
       await expect(creation).rejects.toMatchObject({ code: "keyExists" });
-      expect(await run("TTL key")).toBe(-1);
+      expect(await runCommand("TTL key")).toBe(-1);
     });
   });
 
@@ -54,15 +54,15 @@ export const describeKeyActions = (context: CommandLayerContext) => {
       const sender = raceWrite("HSET", "HSET key a theirs");
       const creation = createKey(sender, KEY, NEW_KEY_CONTENTS[1]);
       await expect(creation).rejects.toMatchObject({ code: "keyExists" });
-      expect(await run("HGETALL key")).toEqual(["a", "theirs"]);
-      expect(await run("KEYS *")).toEqual(["key"]);
+      expect(await runCommand("HGETALL key")).toEqual(["a", "theirs"]);
+      expect(await runCommand("KEYS *")).toEqual(["key"]);
     });
 
     it("creates nothing when the stream ID is rejected", async () => {
       const content = { type: "stream", id: asBytes("0-0"), fields: [[KEY, KEY]] } as const;
       const creation = createKey(context.sender, KEY, content, 1000);
       await expect(creation).rejects.toMatchObject({ code: "streamIdTooSmall" });
-      expect(await run("KEYS *")).toEqual([]);
+      expect(await runCommand("KEYS *")).toEqual([]);
     });
   });
 
@@ -74,51 +74,51 @@ export const describeKeyActions = (context: CommandLayerContext) => {
       ["Cyrillic", encodeUtf8("заказ:1")],
       ["10,000-byte", asBytes("k".repeat(10_000))],
     ])("opens, renames and deletes a key with a %s name", async (_, key) => {
-      await run("SET", key, "value");
+      await runCommand("SET", key, "value");
       expect((await openKey(context.sender, key, "string")).content).toMatchObject({
         value: "value",
       });
       await renameKey(context.sender, key, asBytes(`${key}2`));
-      expect(await run("KEYS *")).toEqual([`${key}2`]);
+      expect(await runCommand("KEYS *")).toEqual([`${key}2`]);
       await deleteKey(context.sender, asBytes(`${key}2`));
-      expect(await run("KEYS *")).toEqual([]);
+      expect(await runCommand("KEYS *")).toEqual([]);
     });
 
     it("keeps the TTL of a renamed key", async () => {
-      await run("SET key value EX 1000");
+      await runCommand("SET key value EX 1000");
       await renameKey(context.sender, KEY, NEW_KEY);
-      expect(await run("TTL newKey")).toBeGreaterThan(900);
+      expect(await runCommand("TTL newKey")).toBeGreaterThan(900);
     });
 
     it("refuses to rename onto an existing key", async () => {
-      await run("MSET key mine newKey theirs");
+      await runCommand("MSET key mine newKey theirs");
       const rename = renameKey(context.sender, KEY, NEW_KEY);
       await expect(rename).rejects.toMatchObject({ code: "keyExists" });
-      expect(await run("MGET key newKey")).toEqual(["mine", "theirs"]);
+      expect(await runCommand("MGET key newKey")).toEqual(["mine", "theirs"]);
     });
 
     it("accepts a rename to the same name", async () => {
-      await run("SET key value");
+      await runCommand("SET key value");
       await renameKey(context.sender, KEY, KEY);
-      expect(await run("GET key")).toBe("value");
+      expect(await runCommand("GET key")).toBe("value");
     });
 
     it("sets the largest TTL", async () => {
-      await run("SET key value");
+      await runCommand("SET key value");
       await setKeyTtl(context.sender, KEY, MAX_TTL_SECONDS);
-      expect(await run("TTL key")).toBeGreaterThan(MAX_TTL_SECONDS - 100);
+      expect(await runCommand("TTL key")).toBeGreaterThan(MAX_TTL_SECONDS - 100);
     });
 
     it.each([0, -1, 1.5, MAX_TTL_SECONDS + 1])("refuses the TTL %p", async (ttlSeconds) => {
-      await run("SET key value");
+      await runCommand("SET key value");
       await expect(setKeyTtl(context.sender, KEY, ttlSeconds)).rejects.toThrow(RangeError);
-      expect(await run("TTL key")).toBe(-1);
+      expect(await runCommand("TTL key")).toBe(-1);
     });
 
     it.each(["SET key value EX 1000", "SET key value"])("persists after %s", async (line) => {
-      await run(line);
+      await runCommand(line);
       await persistKey(context.sender, KEY);
-      expect(await run("TTL key")).toBe(-1);
+      expect(await runCommand("TTL key")).toBe(-1);
     });
 
     it.each([
@@ -130,7 +130,7 @@ export const describeKeyActions = (context: CommandLayerContext) => {
     });
 
     it("reports the outcome of each deletion", async () => {
-      await run("SET key value");
+      await runCommand("SET key value");
       expect(await deleteKeys(context.sender, [KEY, NEW_KEY])).toEqual(["deleted", "missing"]);
     });
   });

@@ -10,13 +10,13 @@ const NEW = asBytes("new");
 
 export const describeListWrites = (context: CommandLayerContext) =>
   describe("list writes", () => {
-    const { run, openCollection, loadAllPages } = createTestHelpers(context);
+    const { runCommand, openCollection, loadAllPages } = createTestHelpers(context);
 
     const seedAndOpen = async (items: string[], isReversed = false) => {
-      await run("RPUSH key", ...items);
+      await runCommand("RPUSH key", ...items);
       return openCollection("list", { isReversed });
     };
-    const readItems = () => run("LRANGE key 0 -1");
+    const readItems = () => runCommand("LRANGE key 0 -1");
     const findRow = (list, index) => list.rows.find((row) => row.index === index);
     const saveItem = (list, index) =>
       saveListItem(context.sender, list, findRow(list, index), NEW, { isRiskConfirmed: true });
@@ -82,7 +82,7 @@ export const describeListWrites = (context: CommandLayerContext) =>
         ["a trim that removes its index", ["a", "b"], "LTRIM key 0 0", 1],
       ])("changes nothing after %s", async (__, items, line, index) => {
         const list = await seedAndOpen(items);
-        await run(line);
+        await runCommand(line);
         const expectedItems = await readItems();
         await expect(write(list, index)).rejects.toMatchObject({ code: "listChanged" });
         expect(await readItems()).toEqual(expectedItems);
@@ -90,7 +90,7 @@ export const describeListWrites = (context: CommandLayerContext) =>
 
       it("succeeds while the list only grows at its tail", async () => {
         const list = await seedAndOpen(["a", "b"]);
-        await run("RPUSH key c");
+        await runCommand("RPUSH key c");
         await write(list, 1);
         expect(await readItems()).not.toContain("b");
       });

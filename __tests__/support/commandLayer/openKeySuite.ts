@@ -14,10 +14,10 @@ import { TruncatedString } from "redis/reply";
 
 export const describeOpenKey = (context: CommandLayerContext) =>
   describe("openKey", () => {
-    const { run, openCollection } = createTestHelpers(context);
+    const { runCommand, openCollection } = createTestHelpers(context);
 
     it.each(KEY_TYPES)("opens a %s in one round trip", async (type) => {
-      await run(SEED_LINES[type]);
+      await runCommand(SEED_LINES[type]);
       let roundTripCount = 0;
       const sender = interceptSender(context.sender, () => (roundTripCount += 1));
       expect((await openKey(sender, KEY, type)).content.type).toBe(type);
@@ -27,7 +27,7 @@ export const describeOpenKey = (context: CommandLayerContext) =>
     it.each(KEY_TYPES)(
       "opens a %s with commands that a read-only connection allows",
       async (type) => {
-        await run(SEED_LINES[type]);
+        await runCommand(SEED_LINES[type]);
         const sentCommands = [];
         const sender = interceptSender(context.sender, (commands) =>
           sentCommands.push(...commands),
@@ -38,7 +38,7 @@ export const describeOpenKey = (context: CommandLayerContext) =>
     );
 
     it("returns the value, TTL and memory usage", async () => {
-      await run("SET key value EX 1000");
+      await runCommand("SET key value EX 1000");
       expect(await openKey(context.sender, KEY, "string")).toEqual({
         typeName: "string",
         ttlMs: expect.closeTo(1_000_000, -5),
@@ -48,7 +48,7 @@ export const describeOpenKey = (context: CommandLayerContext) =>
     });
 
     it("returns a null TTL for a key without expiry", async () => {
-      await run("SET key value");
+      await runCommand("SET key value");
       expect((await openKey(context.sender, KEY, "string")).ttlMs).toBeNull();
     });
 
@@ -59,7 +59,7 @@ export const describeOpenKey = (context: CommandLayerContext) =>
     it.each(["string", "vectorset", undefined])(
       "opens the current type when the known type is %p",
       async (knownTypeName) => {
-        await run("HSET key field value");
+        await runCommand("HSET key field value");
         expect((await openKey(context.sender, KEY, knownTypeName)).content).toMatchObject({
           type: "hash",
           rows: [{ field: "field", value: "value" }],
@@ -68,19 +68,19 @@ export const describeOpenKey = (context: CommandLayerContext) =>
     );
 
     it("drops the previous type's pattern when the type has changed", async () => {
-      await run("SADD key member");
+      await runCommand("SADD key member");
       const hash = await openCollection("hash", { pattern: asBytes("other*") });
       expect(hash.rows).toHaveLength(1);
     });
 
     it.each([0, MAX_VALUE_LENGTH])("returns a string of %i bytes whole", async (length) => {
-      await run("SET key", "x".repeat(length));
+      await runCommand("SET key", "x".repeat(length));
       const { content } = await openKey(context.sender, KEY, "string");
       expect(content).toEqual({ type: "string", value: "x".repeat(length) });
     });
 
     it("truncates a string that is one byte over the limit", async () => {
-      await run("SET key", "x".repeat(MAX_VALUE_LENGTH + 1));
+      await runCommand("SET key", "x".repeat(MAX_VALUE_LENGTH + 1));
       const { content } = await openKey(context.sender, KEY, "string");
       const value = new TruncatedString(
         asBytes("x".repeat(MAX_VALUE_LENGTH)),
@@ -90,13 +90,13 @@ export const describeOpenKey = (context: CommandLayerContext) =>
     });
 
     it("returns each score as its shortest exact text", async () => {
-      await run("ZADD key 0 a 1447852714123 b inf c -inf d 0.1 e 0.30000000000000004 f");
+      await runCommand("ZADD key 0 a 1447852714123 b inf c -inf d 0.1 e 0.30000000000000004 f");
       const scores = (await openCollection("zset")).rows.map((row) => row.score);
       expect(scores).toEqual(["-inf", "0", "0.1", "0.30000000000000004", "1447852714123", "inf"]);
     });
 
     it("keeps the duplicate fields of a stream entry in order", async () => {
-      await run("XADD key * a 1 a 2");
+      await runCommand("XADD key * a 1 a 2");
       expect((await openCollection("stream")).rows[0].fields).toEqual([
         ["a", "1"],
         ["a", "2"],
@@ -104,8 +104,8 @@ export const describeOpenKey = (context: CommandLayerContext) =>
     });
 
     it("opens a stream that has no entries", async () => {
-      await run("XADD key 1-1 a 1");
-      await run("XDEL key 1-1");
+      await runCommand("XADD key 1-1 a 1");
+      await runCommand("XDEL key 1-1");
       expect(await openCollection("stream")).toMatchObject({ rows: [], length: 0, cursor: null });
     });
   });

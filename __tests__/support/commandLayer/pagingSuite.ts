@@ -12,16 +12,20 @@ const getValues = ({ rows }) => rows.map((row) => row.value);
 
 export const describePaging = (context: CommandLayerContext) =>
   describe("paging", () => {
-    const { run, openCollection, loadAllPages } = createTestHelpers(context);
+    const { runCommand, openCollection, loadAllPages } = createTestHelpers(context);
 
     const seedNames = {
-      hash: (names: string[]) => run("HSET key", ...names.flatMap((name) => [name, "value"])),
-      set: (names: string[]) => run("SADD key", ...names),
-      zset: (names: string[]) => run("ZADD key", ...names.flatMap((name, rank) => [rank, name])),
-      list: (names: string[]) => run("RPUSH key", ...names),
+      hash: (names: string[]) =>
+        runCommand("HSET key", ...names.flatMap((name) => [name, "value"])),
+      set: (names: string[]) => runCommand("SADD key", ...names),
+      zset: (names: string[]) =>
+        runCommand("ZADD key", ...names.flatMap((name, rank) => [rank, name])),
+      list: (names: string[]) => runCommand("RPUSH key", ...names),
     };
     const seedStream = (entryCount: number) =>
-      Promise.all(createNames("1-", entryCount).map((id) => run("XADD key", id, "field", id)));
+      Promise.all(
+        createNames("1-", entryCount).map((id) => runCommand("XADD key", id, "field", id)),
+      );
 
     it.each(["hash", "set", "zset"] as const)("loads each element of a %s once", async (type) => {
       const names = createNames("name", 700);
@@ -80,7 +84,7 @@ export const describePaging = (context: CommandLayerContext) =>
     });
 
     it("orders the matches in a sorted set by score", async () => {
-      await run("ZADD key 2 ab 3 ac 1 aa 4 b");
+      await runCommand("ZADD key 2 ab 3 ac 1 aa 4 b");
       const matches = await openCollection("zset", { pattern: asBytes("a*"), isReversed: true });
       expect(getIds(matches)).toEqual(["ac", "ab", "aa"]);
     });
@@ -96,8 +100,8 @@ export const describePaging = (context: CommandLayerContext) =>
       async (line, isReversed) => {
         await seedNames.list(createNames("name", 250));
         const firstPage = await openCollection("list", { isReversed });
-        await run(line);
-        const items = (await run("LRANGE key 0 -1")) as string[];
+        await runCommand(line);
+        const items = (await runCommand("LRANGE key 0 -1")) as string[];
         const values = getValues(await loadAllPages(firstPage));
         expect(values).toEqual(isReversed ? items.reverse() : items);
       },
@@ -108,16 +112,16 @@ export const describePaging = (context: CommandLayerContext) =>
       async (line) => {
         await seedNames.zset(createNames("name", 250));
         const firstPage = await openCollection("zset");
-        await run(line);
-        expect(getIds(await loadAllPages(firstPage))).toEqual(await run("ZRANGE key 0 -1"));
+        await runCommand(line);
+        expect(getIds(await loadAllPages(firstPage))).toEqual(await runCommand("ZRANGE key 0 -1"));
       },
     );
 
     it("repeats no stream entry when entries are added and deleted between pages", async () => {
       await seedStream(60);
       const firstPage = await openCollection("stream");
-      await run("XADD key 2-0 field new");
-      await run("XDEL key 1-9");
+      await runCommand("XADD key 2-0 field new");
+      await runCommand("XDEL key 1-9");
       const expectedIds = createNames("1-", 60).filter((id) => id !== "1-9");
       expect(getIds(await loadAllPages(firstPage))).toEqual(expectedIds.reverse());
     });
@@ -127,7 +131,7 @@ export const describePaging = (context: CommandLayerContext) =>
       const firstPage = await openCollection("zset");
       const sortedSet = await addSortedSetMember(context.sender, firstPage, asBytes("new"), 120.5);
       expect(sortedSet.rows).toEqual(firstPage.rows);
-      expect(getIds(await loadAllPages(sortedSet))).toEqual(await run("ZRANGE key 0 -1"));
+      expect(getIds(await loadAllPages(sortedSet))).toEqual(await runCommand("ZRANGE key 0 -1"));
     });
 
     it("keeps the last loaded member when its score is saved unchanged", async () => {
@@ -143,7 +147,7 @@ export const describePaging = (context: CommandLayerContext) =>
     ])("fails the next page after %s with %s", async (line, code) => {
       await seedNames.list(createNames("name", 150));
       const firstPage = await openCollection("list");
-      await run(line);
+      await runCommand(line);
       await expect(loadNextPage(context.sender, firstPage)).rejects.toMatchObject({ code });
     });
   });

@@ -24,29 +24,29 @@ import { saveString } from "redis/commands/strings";
 const [A, MINE, THEIRS] = ["a", "mine", "theirs"].map(asBytes);
 
 export const describeWrites = (context: CommandLayerContext) => {
-  const { run, openCollection, raceWrite } = createTestHelpers(context);
+  const { runCommand, openCollection, raceWrite } = createTestHelpers(context);
 
   const seedAndOpen = async (type) => {
-    await run(SEED_LINES[type]);
+    await runCommand(SEED_LINES[type]);
     return (await openKey(context.sender, KEY, type)).content;
   };
 
   describe.each(ALL_WRITES)("$name", ({ type, write }) => {
     it("does not recreate a key that is gone", async () => {
       const content = await seedAndOpen(type);
-      await run("DEL key");
+      await runCommand("DEL key");
       await expect(write(context.sender, content)).rejects.toMatchObject({ code: "keyGone" });
-      expect(await run("EXISTS key")).toBe(0);
+      expect(await runCommand("EXISTS key")).toBe(0);
     });
 
     it("leaves a key that has changed type", async () => {
       const content = await seedAndOpen(type);
       const newType = type === "string" ? "list" : "string";
-      await run("DEL key");
-      await run(SEED_LINES[newType]);
-      const expectedValue = await run(READ_LINES[newType]);
+      await runCommand("DEL key");
+      await runCommand(SEED_LINES[newType]);
+      const expectedValue = await runCommand(READ_LINES[newType]);
       await expect(write(context.sender, content)).rejects.toMatchObject({ code: "typeChanged" });
-      expect(await run(READ_LINES[newType])).toEqual(expectedValue);
+      expect(await runCommand(READ_LINES[newType])).toEqual(expectedValue);
     });
   });
 
@@ -55,18 +55,18 @@ export const describeWrites = (context: CommandLayerContext) => {
       "$name changes the value and keeps the TTL",
       async ({ type, write }) => {
         const content = await seedAndOpen(type);
-        const initialValue = await run(READ_LINES[type]);
-        await run("EXPIRE key 1000");
+        const initialValue = await runCommand(READ_LINES[type]);
+        await runCommand("EXPIRE key 1000");
         await write(context.sender, content);
-        expect(await run(READ_LINES[type])).not.toEqual(initialValue);
-        expect(await run("TTL key")).toBeGreaterThan(900);
+        expect(await runCommand(READ_LINES[type])).not.toEqual(initialValue);
+        expect(await runCommand("TTL key")).toBeGreaterThan(900);
       },
     );
 
     it.each(REMOVING_WRITES)("$name reports whether the key went too", async ({ type, write }) => {
       const collection = await seedAndOpen(type);
       const emptied = await write(context.sender, collection);
-      const isGone = (await run("EXISTS key")) === 0;
+      const isGone = (await runCommand("EXISTS key")) === 0;
       expect(isGone).toBe(type !== "stream");
       expect([hasOnlyLastElement(collection), isKeyRemoved(emptied)]).toEqual([isGone, isGone]);
     });
@@ -78,7 +78,7 @@ export const describeWrites = (context: CommandLayerContext) => {
         const sender = interceptSender(context.sender, () => (roundTripCount += 1));
         // The first write finds out which commands are unavailable.
         await write(sender, await seedAndOpen(type));
-        await run("DEL key");
+        await runCommand("DEL key");
         roundTripCount = 0;
         await write(sender, await seedAndOpen(type));
         expect(roundTripCount).toBeLessThanOrEqual(context.hasScripting ? 1 : 2);
@@ -86,7 +86,7 @@ export const describeWrites = (context: CommandLayerContext) => {
     );
 
     it("sends EVAL again only where scripting is available", async () => {
-      await run("SET key a");
+      await runCommand("SET key a");
       const commandNames = [];
       const sender = interceptSender(context.sender, ([[name]]) => commandNames.push(name));
       await saveString(sender, KEY, MINE, A);
@@ -101,15 +101,15 @@ export const describeWrites = (context: CommandLayerContext) => {
       ["zset", "memberExists", (zset) => addSortedSetMember(context.sender, zset, A, 2)],
     ])("refuses to add an existing element to a %s", async (type, code, addElement) => {
       const collection = await seedAndOpen(type);
-      const expectedValue = await run(READ_LINES[type]);
+      const expectedValue = await runCommand(READ_LINES[type]);
       await expect(addElement(collection)).rejects.toMatchObject({ code });
-      expect(await run(READ_LINES[type])).toEqual(expectedValue);
+      expect(await runCommand(READ_LINES[type])).toEqual(expectedValue);
     });
 
     it("drops the row of a member that another client has already removed", async () => {
-      await run("SADD key a b");
+      await runCommand("SADD key a b");
       const set = await openCollection("set");
-      await run("SREM key", set.rows[0].id);
+      await runCommand("SREM key", set.rows[0].id);
       const updated = await removeSetMember(context.sender, set, set.rows[0]);
       expect(updated).toMatchObject({ rows: [set.rows[1]], length: 1 });
     });
@@ -117,32 +117,32 @@ export const describeWrites = (context: CommandLayerContext) => {
 
   describe("saveString", () => {
     it.each(["theirs", "a and more", ""])("reports a conflict with %p", async (currentValue) => {
-      await run("SET key", currentValue);
+      await runCommand("SET key", currentValue);
       const save = saveString(context.sender, KEY, MINE, A);
       await expect(save).rejects.toMatchObject({ code: "conflict", currentValue });
-      expect(await run("GET key")).toBe(currentValue);
+      expect(await runCommand("GET key")).toBe(currentValue);
     });
 
     it("reports a conflict when a value of the maximum length has grown", async () => {
       const loadedValue = asBytes("x".repeat(MAX_VALUE_LENGTH));
-      await run("SET key", `${loadedValue}x`);
+      await runCommand("SET key", `${loadedValue}x`);
       const save = saveString(context.sender, KEY, MINE, loadedValue);
       await expect(save).rejects.toMatchObject({ code: "conflict" });
     });
 
     it("does not recreate a key that is deleted just before the write", async () => {
-      await run("SET key a");
+      await runCommand("SET key a");
       const save = saveString(raceWrite("SET", "DEL key"), KEY, MINE, A);
       await expect(save).rejects.toMatchObject({ code: "keyGone" });
-      expect(await run("EXISTS key")).toBe(0);
+      expect(await runCommand("EXISTS key")).toBe(0);
     });
 
     it("leaves a key that changes type just before the write", async () => {
-      await run("SET key a");
-      await run("RPUSH list item");
+      await runCommand("SET key a");
+      await runCommand("RPUSH list item");
       const save = saveString(raceWrite("SET", "RENAME list key"), KEY, MINE, A);
       await expect(save).rejects.toMatchObject({ code: "typeChanged" });
-      expect(await run("LRANGE key 0 -1")).toEqual(["item"]);
+      expect(await runCommand("LRANGE key 0 -1")).toEqual(["item"]);
     });
   });
 
@@ -152,9 +152,9 @@ export const describeWrites = (context: CommandLayerContext) => {
       ["HDEL key a", null],
     ])("after %s", (line, currentValue) => {
       const openAndChange = async () => {
-        await run("HSET key a loaded b other");
+        await runCommand("HSET key a loaded b other");
         const hash = await openCollection("hash");
-        await run(line);
+        await runCommand(line);
         return hash;
       };
 
@@ -162,13 +162,13 @@ export const describeWrites = (context: CommandLayerContext) => {
         const hash = await openAndChange();
         const save = saveHashField(context.sender, hash, hash.rows[0], MINE);
         await expect(save).rejects.toMatchObject({ code: "conflict", currentValue });
-        expect(await run("HGET key a")).toBe(currentValue);
+        expect(await runCommand("HGET key a")).toBe(currentValue);
       });
 
       it("overwrites when given the current value", async () => {
         const hash = await openAndChange();
         await saveHashField(context.sender, hash, hash.rows[0], MINE, currentValue);
-        expect(await run("HGET key a")).toBe(MINE);
+        expect(await runCommand("HGET key a")).toBe(MINE);
       });
     });
 
@@ -176,11 +176,11 @@ export const describeWrites = (context: CommandLayerContext) => {
       const hash = await seedAndOpen("hash");
       const addition = addHashField(raceWrite("HSETNX", "HSET key mine theirs"), hash, MINE, MINE);
       await expect(addition).rejects.toMatchObject({ code: "fieldExists" });
-      expect(await run("HGET key mine")).toBe(THEIRS);
+      expect(await runCommand("HGET key mine")).toBe(THEIRS);
     });
 
     it("refuses to replace a value that was truncated", async () => {
-      await run("HSET key a", "x".repeat(MAX_VALUE_LENGTH + 1));
+      await runCommand("HSET key a", "x".repeat(MAX_VALUE_LENGTH + 1));
       const hash = await openCollection("hash");
       const save = saveHashField(context.sender, hash, hash.rows[0], MINE);
       await expect(save).rejects.toMatchObject({ code: "valueTooLarge" });
@@ -191,16 +191,16 @@ export const describeWrites = (context: CommandLayerContext) => {
     it.each(["0.1", "inf", "-inf", "1e300", "9007199254740993"])(
       "replaces the score %s without a false conflict",
       async (score) => {
-        await run("ZADD key", score, "a");
+        await runCommand("ZADD key", score, "a");
         const sortedSet = await openCollection("zset");
         await saveSortedSetScore(context.sender, sortedSet, sortedSet.rows[0], -2.5);
-        expect(await run("ZSCORE key a")).toBe("-2.5");
+        expect(await runCommand("ZSCORE key a")).toBe("-2.5");
       },
     );
 
     it("reports a conflict with the current score", async () => {
       const sortedSet = await seedAndOpen("zset");
-      await run("ZADD key 0.1 a");
+      await runCommand("ZADD key 0.1 a");
       const save = saveSortedSetScore(context.sender, sortedSet, sortedSet.rows[0], 5);
       await expect(save).rejects.toMatchObject({ code: "conflict", currentValue: "0.1" });
     });
@@ -214,7 +214,7 @@ export const describeWrites = (context: CommandLayerContext) => {
         5,
       );
       await expect(save).rejects.toMatchObject({ code: "keyGone" });
-      expect(await run("EXISTS key")).toBe(0);
+      expect(await runCommand("EXISTS key")).toBe(0);
     });
   });
 
@@ -222,7 +222,7 @@ export const describeWrites = (context: CommandLayerContext) => {
     it("returns the new entry first, with the ID that the server assigned", async () => {
       const stream = await seedAndOpen("stream");
       const { rows } = await addStreamEntry(context.sender, stream, { fields: [[A, MINE]] });
-      expect(await run("XREVRANGE key + - COUNT 1")).toEqual([[rows[0].id, [A, MINE]]]);
+      expect(await runCommand("XREVRANGE key + - COUNT 1")).toEqual([[rows[0].id, [A, MINE]]]);
     });
 
     it.each([
@@ -239,7 +239,7 @@ export const describeWrites = (context: CommandLayerContext) => {
         ],
       } as const;
       await expect(addStreamEntry(context.sender, stream, entry)).rejects.toMatchObject({ code });
-      expect(await run("XLEN key")).toBe(1);
+      expect(await runCommand("XLEN key")).toBe(1);
     });
   });
 };

@@ -38,14 +38,14 @@ const DISABLED_SECTION: DraftSection = { settings: {}, secret: "" };
 const getSecretChange = (typedText: string, isKept: boolean): string | undefined =>
   typedText === "" && isKept ? undefined : typedText;
 
-/** Runs `parse`, and attributes a `CredentialError` to `field` or to its `passphraseField`. */
+/** Runs `parseKey`, and attributes a `CredentialError` to `field` or to its `passphraseField`. */
 const parseField = async <Result>(
-  parse: () => Result | Promise<Result>,
+  parseKey: () => Result | Promise<Result>,
   field: ConnectionField,
   passphraseField = field,
 ): Promise<Result> => {
   try {
-    return await parse();
+    return await parseKey();
   } catch (error) {
     if (!(error instanceof CredentialError)) {
       throw error;
@@ -118,9 +118,9 @@ export class DraftBuilder {
     certificate: string,
   ): Promise<string | undefined> {
     if (tlsClientKey) {
-      const parse = () =>
+      const parseKey = () =>
         normalizeTlsClientKey(this.crypto, tlsClientKey, { passphrase, certificate });
-      return parseField(parse, "tlsClientKey", "tlsPassphrase");
+      return parseField(parseKey, "tlsClientKey", "tlsPassphrase");
     }
     if (certificate !== this.previous?.tlsClientCertificate) {
       const otherSecrets = { password: "", ssh: "" };
@@ -152,8 +152,8 @@ export class DraftBuilder {
     options: DraftOptions,
   ): Promise<ImportedSshKey> {
     if (this.lastImport?.text !== text || this.lastImport.passphrase !== passphrase) {
-      const parse = () => importSshPrivateKey(this.crypto, text, { ...options, passphrase });
-      const key = await parseField(parse, "sshPrivateKey", "sshPassphrase");
+      const parseKey = () => importSshPrivateKey(this.crypto, text, { ...options, passphrase });
+      const key = await parseField(parseKey, "sshPrivateKey", "sshPassphrase");
       this.lastImport = { text, passphrase, key };
     }
     return this.lastImport.key;

@@ -21,16 +21,16 @@ const createKeystream = async (crypto: WebCrypto, { key, iv }: AesCtrKeys) => {
   const nextCounter = toUint8Array(iv);
 
   /** Encrypts or decrypts `bytes`, which in CTR mode are the same, without advancing. */
-  const peek = async (bytes: ByteString): Promise<ByteString> => {
+  const peekBytes = async (bytes: ByteString): Promise<ByteString> => {
     const parameters = { name: "AES-CTR", counter: Uint8Array.from(nextCounter), length: 128 };
     return fromArrayBuffer(await crypto.subtle.encrypt(parameters, cryptoKey, toUint8Array(bytes)));
   };
-  const apply = async (bytes: ByteString): Promise<ByteString> => {
-    const result = await peek(bytes);
+  const transformBytes = async (bytes: ByteString): Promise<ByteString> => {
+    const result = await peekBytes(bytes);
     incrementCounter(nextCounter, bytes.length / AES_BLOCK_LENGTH);
     return result;
   };
-  return { peek, apply };
+  return { peekBytes, transformBytes };
 };
 
 const createMac = async (crypto: WebCrypto, { hash }: MacAlgorithm, macKey: ByteString) => {
@@ -71,7 +71,7 @@ export const createAesCtrCipher = async (
     return {
       alignment,
       encodePacket: async (body, sequenceNumber) => {
-        const packet = encodeString(await keystream.apply(body));
+        const packet = encodeString(await keystream.transformBytes(body));
         return concatBytes(packet, await mac.computeTag(sequenceNumber, packet));
       },
       readPacket: async (reader, sequenceNumber) => {
@@ -79,7 +79,7 @@ export const createAesCtrCipher = async (
         const ciphertext = await reader.read(parsePacketLength(header, alignment));
         const tag = await reader.read(digestLength);
         await mac.verifyTag(sequenceNumber, concatBytes(header, ciphertext), tag);
-        return keystream.apply(ciphertext);
+        return keystream.transformBytes(ciphertext);
       },
     };
   }
@@ -89,15 +89,15 @@ export const createAesCtrCipher = async (
     encodePacket: async (body, sequenceNumber) => {
       const packet = encodeString(body);
       return concatBytes(
-        await keystream.apply(packet),
+        await keystream.transformBytes(packet),
         await mac.computeTag(sequenceNumber, packet),
       );
     },
     readPacket: async (reader, sequenceNumber) => {
       const firstBlock = await reader.read(AES_BLOCK_LENGTH);
-      const packetLength = parsePacketLength(await keystream.peek(firstBlock), alignment);
+      const packetLength = parsePacketLength(await keystream.peekBytes(firstBlock), alignment);
       const otherBlocks = await reader.read(UINT32_LENGTH + packetLength - AES_BLOCK_LENGTH);
-      const packet = await keystream.apply(concatBytes(firstBlock, otherBlocks));
+      const packet = await keystream.transformBytes(concatBytes(firstBlock, otherBlocks));
       await mac.verifyTag(sequenceNumber, packet, await reader.read(digestLength));
       return sliceBytes(packet, UINT32_LENGTH);
     },

@@ -25,15 +25,15 @@ afterAll(() => void unresponsivePrimary.close());
 
 describe.each(SCRIPTING_MODES)("error replies with $mode", ({ hasScripting }) => {
   const context = setUpCommandLayer(hasScripting);
-  const { run, openCollection } = createTestHelpers(context);
+  const { runCommand, openCollection } = createTestHelpers(context);
 
-  const makeReplica = () => run("REPLICAOF", LOOPBACK_HOST, primaryPort);
-  const exhaustMemory = () => run("CONFIG SET maxmemory 1");
+  const makeReplica = () => runCommand("REPLICAOF", LOOPBACK_HOST, primaryPort);
+  const exhaustMemory = () => runCommand("CONFIG SET maxmemory 1");
   const denyWrites = () => context.setUserRules("-@write");
 
   afterEach(async () => {
-    await run("REPLICAOF NO ONE");
-    await run("CONFIG SET maxmemory 0");
+    await runCommand("REPLICAOF NO ONE");
+    await runCommand("CONFIG SET maxmemory 0");
   });
 
   describe.each([
@@ -44,12 +44,12 @@ describe.each(SCRIPTING_MODES)("error replies with $mode", ({ hasScripting }) =>
     const expectedError = { code, message: expect.stringMatching(`^${prefix} `) };
 
     it.each(writes)("$name reports it and changes nothing", async ({ type, write }) => {
-      await run(SEED_LINES[type]);
+      await runCommand(SEED_LINES[type]);
       const { content } = await openKey(context.sender, KEY, type);
-      const expectedValue = await run(READ_LINES[type]);
+      const expectedValue = await runCommand(READ_LINES[type]);
       await causeFailure();
       await expect(write(context.sender, content)).rejects.toMatchObject(expectedError);
-      expect(await run(READ_LINES[type])).toEqual(expectedValue);
+      expect(await runCommand(READ_LINES[type])).toEqual(expectedValue);
     });
 
     it.each(NEW_KEY_CONTENTS)(
@@ -58,17 +58,17 @@ describe.each(SCRIPTING_MODES)("error replies with $mode", ({ hasScripting }) =>
         await causeFailure();
         const creation = createKey(context.sender, KEY, content, 1000);
         await expect(creation).rejects.toMatchObject(expectedError);
-        expect(await run("KEYS *")).toEqual([]);
+        expect(await runCommand("KEYS *")).toEqual([]);
       },
     );
   });
 
   it.each(REMOVING_WRITES)("$name still works when memory is full", async ({ type, write }) => {
-    await run(SEED_LINES[type]);
+    await runCommand(SEED_LINES[type]);
     const { content } = await openKey(context.sender, KEY, type);
     await exhaustMemory();
     await write(context.sender, content);
-    expect(await run(READ_LINES[type])).toEqual([]);
+    expect(await runCommand(READ_LINES[type])).toEqual([]);
   });
 
   it("creates no key without its TTL when EXPIRE is denied", async () => {
@@ -77,40 +77,40 @@ describe.each(SCRIPTING_MODES)("error replies with $mode", ({ hasScripting }) =>
       code: "noPermission",
       message: expect.stringContaining("'expire'"),
     });
-    expect(await run("KEYS *")).toEqual([]);
+    expect(await runCommand("KEYS *")).toEqual([]);
   });
 
   it("leaves no marker in a list when LREM is denied", async () => {
-    await run("RPUSH key a b a");
+    await runCommand("RPUSH key a b a");
     const list = await openCollection("list");
     await context.setUserRules("-lrem");
     await expect(removeListItem(context.sender, list, list.rows[2])).rejects.toMatchObject({
       code: hasScripting ? "noPermission" : "listItemNotUnique",
     });
-    expect(await run("LRANGE key 0 -1")).toEqual(["a", "b", "a"]);
+    expect(await runCommand("LRANGE key 0 -1")).toEqual(["a", "b", "a"]);
   });
 
   it("creates a collection for a user who is limited to a prefix", async () => {
     await context.setUserRules("resetkeys", "~app:*");
     await createKey(context.sender, asBytes("app:1"), NEW_KEY_CONTENTS[1], 1000);
-    expect(await run("KEYS *")).toEqual(["app:1"]);
+    expect(await runCommand("KEYS *")).toEqual(["app:1"]);
   });
 
   it("opens a key without its memory usage when MEMORY is denied", async () => {
-    await run("SET key value");
+    await runCommand("SET key value");
     await context.setUserRules("-memory");
     expect((await openKey(context.sender, KEY, "string")).memoryByteCount).toBeNull();
   });
 
   it.each(["-unlink", "-del"])("deletes a key for a user with %s", async (rule) => {
-    await run("SET key value");
+    await runCommand("SET key value");
     await context.setUserRules(rule);
     await deleteKey(context.sender, KEY);
-    expect(await run("EXISTS key")).toBe(0);
+    expect(await runCommand("EXISTS key")).toBe(0);
   });
 
   it("keeps using UNLINK after a key that the user may not access", async () => {
-    await run("MSET other value app:1 value");
+    await runCommand("MSET other value app:1 value");
     await context.setUserRules("resetkeys", "~app:*", "-del");
     const outcomes = await deleteKeys(context.sender, ["other", "app:1"].map(asBytes));
     expect(outcomes).toMatchObject([{ code: "noPermission" }, "deleted"]);

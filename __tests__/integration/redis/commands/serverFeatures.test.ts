@@ -14,19 +14,19 @@ const NEW = asBytes("new");
 
 describe.each(SCRIPTING_MODES)("hash field TTLs with $mode", ({ hasScripting }) => {
   const context = setUpCommandLayer(hasScripting);
-  const { run, openCollection, raceWrite } = createTestHelpers(context);
+  const { runCommand, openCollection, raceWrite } = createTestHelpers(context);
 
-  const hasCommand = async (name: string) => (await run("COMMAND INFO", name))[0] !== null;
+  const hasCommand = async (name: string) => (await runCommand("COMMAND INFO", name))[0] !== null;
 
   /** Gives the field a TTL, or the key on a server without field TTLs; returns a reader of it. */
   const seedExpiringField = async () => {
-    await run("HSET key field old");
+    await runCommand("HSET key field old");
     if (await hasCommand("HEXPIRE")) {
-      await run("HEXPIRE key 1000 FIELDS 1 field");
-      return async () => (await run("HTTL key FIELDS 1 field"))[0];
+      await runCommand("HEXPIRE key 1000 FIELDS 1 field");
+      return async () => (await runCommand("HTTL key FIELDS 1 field"))[0];
     }
-    await run("EXPIRE key 1000");
-    return () => run("TTL key");
+    await runCommand("EXPIRE key 1000");
+    return () => runCommand("TTL key");
   };
 
   const saveField = async (sender = context.sender) => {
@@ -37,7 +37,7 @@ describe.each(SCRIPTING_MODES)("hash field TTLs with $mode", ({ hasScripting }) 
   it("keeps the TTL of a saved field", async () => {
     const readTtl = await seedExpiringField();
     await saveField();
-    expect(await run("HGET key field")).toBe(NEW);
+    expect(await runCommand("HGET key field")).toBe(NEW);
     expect(await readTtl()).toBeGreaterThan(900);
   });
 
@@ -45,7 +45,7 @@ describe.each(SCRIPTING_MODES)("hash field TTLs with $mode", ({ hasScripting }) 
     const readTtl = await seedExpiringField();
     await context.setUserRules(...((await hasCommand("HSETEX")) ? ["-hsetex"] : []));
     await saveField();
-    expect(await run("HGET key field")).toBe(NEW);
+    expect(await runCommand("HGET key field")).toBe(NEW);
     expect(await readTtl()).toBeGreaterThan(900);
   });
 
@@ -55,27 +55,27 @@ describe.each(SCRIPTING_MODES)("hash field TTLs with $mode", ({ hasScripting }) 
     await context.setUserRules("-@write", "+hset");
     const errorCode = await saveField().catch((error) => error.code);
     expect(errorCode).toBe(hasFieldTtls ? "noPermission" : undefined);
-    expect(await run("HGET key field")).toBe(hasFieldTtls ? "old" : NEW);
+    expect(await runCommand("HGET key field")).toBe(hasFieldTtls ? "old" : NEW);
     expect(await readTtl()).toBeGreaterThan(900);
   });
 
   it("does not recreate a key that is deleted after the comparison", async () => {
-    await run("HSET key field old");
+    await runCommand("HSET key field old");
     const save = saveField(raceWrite("HSETEX", "DEL key"));
     await expect(save).rejects.toMatchObject({ code: "keyGone" });
-    expect(await run("EXISTS key")).toBe(0);
+    expect(await runCommand("EXISTS key")).toBe(0);
   });
 });
 
 describe("opening keys on a real server", () => {
   const context = setUpCommandLayer(true);
-  const { run, openCollection } = createTestHelpers(context);
+  const { runCommand, openCollection } = createTestHelpers(context);
 
   const readOutputByteCount = async () =>
     Number((await fetchInfo(context.otherClient, "STATS")).get("total_net_output_bytes").value);
 
   it("transfers about 1 MB of a 100 MB string", async () => {
-    await run("SETRANGE key", 100 * MEGABYTE - 1, "x");
+    await runCommand("SETRANGE key", 100 * MEGABYTE - 1, "x");
     const initialByteCount = await readOutputByteCount();
     const { content } = await openKey(context.sender, KEY, "string");
     expect(content).toMatchObject({ value: { length: 100 * MEGABYTE } });
@@ -85,7 +85,7 @@ describe("opening keys on a real server", () => {
   it("reads one page of a hash with 1,000,000 fields", async () => {
     const script = "for i = ARGV[1], ARGV[1] + 99999 do redis.call('HSET', KEYS[1], i, i) end";
     for (let firstField = 0; firstField < 1_000_000; firstField += 100_000) {
-      await run("EVAL", script, 1, KEY, firstField);
+      await runCommand("EVAL", script, 1, KEY, firstField);
     }
     const hash = await openCollection("hash");
     expect(hash.length).toBe(1_000_000);
@@ -94,11 +94,11 @@ describe("opening keys on a real server", () => {
 
   /** Creates a vector set, or a set that TYPE reports as one on a server without that type. */
   const seedVectorSet = async () => {
-    if ((await run("COMMAND INFO VADD"))[0] !== null) {
-      await run("VADD key VALUES 2 0.1 0.2 element");
+    if ((await runCommand("COMMAND INFO VADD"))[0] !== null) {
+      await runCommand("VADD key VALUES 2 0.1 0.2 element");
       return context.sender;
     }
-    await run("SADD key element");
+    await runCommand("SADD key element");
     const replaceType = (reply) =>
       reply instanceof StatusReply ? new StatusReply(asBytes("vectorset")) : reply;
     return {

@@ -34,7 +34,7 @@ export const PatternBar = (): ReactElement => {
 
   useEffect(() => () => clearTimeout(debounceTimer.current), []);
 
-  const search = (newPattern: string): void => {
+  const submitPattern = (newPattern: string): void => {
     clearTimeout(debounceTimer.current);
     setDraft(newPattern === "" ? "" : undefined);
     void setPattern(newPattern);
@@ -43,7 +43,7 @@ export const PatternBar = (): ReactElement => {
   const handleChangeText = (newText: string): void => {
     setDraft(newText);
     clearTimeout(debounceTimer.current);
-    debounceTimer.current = setTimeout(() => search(newText), SEARCH_DEBOUNCE_MS);
+    debounceTimer.current = setTimeout(() => submitPattern(newText), SEARCH_DEBOUNCE_MS);
   };
 
   return (
@@ -55,14 +55,14 @@ export const PatternBar = (): ReactElement => {
         value={text}
         selectTextOnFocus
         onChangeText={handleChangeText}
-        onSubmitEditing={() => search(text)}
+        onSubmitEditing={() => submitPattern(text)}
         trailing={
           <View className="flex-row">
             {hasClearButton && (
               <IconButton
                 icon={X}
                 label={t("keyBrowser.clearPattern")}
-                onPress={() => search("")}
+                onPress={() => submitPattern("")}
               />
             )}
             <IconButton

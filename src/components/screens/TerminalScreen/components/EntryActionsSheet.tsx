@@ -43,12 +43,13 @@ export const EntryActionsSheet = ({
   const copyText = useCopyText();
   const shareEntries = useShareEntries();
   const [choice, setChoice] = useState<{ action?: () => unknown }>();
-  const choose = (action?: () => unknown) => (): void => setChoice((first) => first ?? { action });
+  const chooseAction = (action?: () => unknown) => (): void =>
+    setChoice((first) => first ?? { action });
 
   return (
     <Sheet
       isOpen={!choice}
-      onClose={choose()}
+      onClose={chooseAction()}
       onDismissed={() => {
         onDismissed();
         choice?.action?.();
@@ -65,36 +66,36 @@ export const EntryActionsSheet = ({
                 ? t("terminal.actions.runAgain")
                 : t("terminal.actions.runInDatabase", { index: currentDb })
             }
-            onPress={choose(() => runAgain(commandText))}
+            onPress={chooseAction(() => runAgain(commandText))}
           />
         )}
         <ListRow
           icon={Pencil}
           title={t("terminal.actions.edit")}
-          onPress={choose(() => setDraft(commandText))}
+          onPress={chooseAction(() => setDraft(commandText))}
         />
         <ListRow
           icon={Copy}
           title={t("terminal.actions.copyCommand")}
-          onPress={choose(() => copyText(commandText))}
+          onPress={chooseAction(() => copyText(commandText))}
         />
         {output && output.byteCount <= MAX_COPIED_REPLY_LENGTH && (
           <ListRow
             icon={TextQuote}
             title={t("terminal.actions.copyReply")}
-            onPress={choose(() => copyText(formatReplyText(output)))}
+            onPress={chooseAction(() => copyText(formatReplyText(output)))}
           />
         )}
         <ListRow
           icon={Share}
           title={t("terminal.actions.share")}
-          onPress={choose(() => shareEntries([entry]))}
+          onPress={chooseAction(() => shareEntries([entry]))}
         />
         {entry.isExpanded && (
           <ListRow
             icon={ChevronUp}
             title={t("terminal.entry.collapse")}
-            onPress={choose(() => onToggle(entry))}
+            onPress={chooseAction(() => onToggle(entry))}
           />
         )}
       </ListGroup>
