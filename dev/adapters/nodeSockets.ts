@@ -5,7 +5,7 @@ import nodeTls from "node:tls";
 import type { SocketAdapter, TlsOptions } from "adapters/DeviceAdapters";
 import { openNestedStream } from "adapters/openNestedStream";
 import { type ErrorPatterns, type SocketEvents, openSocketStream } from "adapters/openSocketStream";
-import { type ByteStream, createByteStream } from "helpers/byteStream";
+import type { ByteStream } from "helpers/byteStream";
 import { type ByteString, asBytes } from "helpers/bytes";
 
 const NODE_ERROR_PATTERNS: ErrorPatterns = [
@@ -50,16 +50,6 @@ const forwardSocketEvents = (socket: net.Socket, events: SocketEvents): void => 
   );
   socket.on("end", events.onClose);
   socket.on("close", events.onClose);
-};
-
-/** Wraps a connected socket, such as one that a server has accepted. */
-const wrapNodeSocket = (socket: net.Socket): ByteStream => {
-  const { stream, emitData, emitClose } = createByteStream(createSocketSink(socket));
-  socket.setNoDelay(true);
-  socket.on("data", (data: Buffer) => emitData(toByteString(data)));
-  socket.on("error", emitClose);
-  socket.on("close", () => emitClose());
-  return stream;
 };
 
 const toDuplex = (stream: ByteStream): Duplex => {
