@@ -102,7 +102,7 @@ export const Sheet = (props: SheetProps): ReactElement => {
     ),
     [],
   );
-  const { modalRef, handleDismiss } = useSheetPresentation({
+  const { modalRef, handleMove, handleDismiss } = useSheetPresentation({
     isOpen,
     onClose,
     onDismissed,
@@ -136,6 +136,8 @@ export const Sheet = (props: SheetProps): ReactElement => {
   return (
     <BottomSheetModal
       ref={modalRef}
+      onAnimate={handleMove}
+      onChange={handleMove}
       onDismiss={handleDismiss}
       accessible={false}
       accessibilityRole={null}

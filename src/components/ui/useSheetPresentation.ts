@@ -11,6 +11,7 @@ interface SheetPresentationOptions {
 
 interface SheetPresentation {
   modalRef: RefObject<BottomSheetModal | null>;
+  handleMove: () => void;
   handleDismiss: () => void;
 }
 
@@ -18,18 +19,18 @@ interface SheetPresentation {
 export const useSheetPresentation = (options: SheetPresentationOptions): SheetPresentation => {
   const { isOpen } = options;
   const modalRef = useRef<BottomSheetModal>(null);
-  const phase = useRef<"closed" | "open" | "closing">("closed");
-  const [dismissCount, setDismissCount] = useState(0);
+  const phase = useRef<"closed" | "mounting" | "open" | "closing">("closed");
+  const [phaseChangeCount, setPhaseChangeCount] = useState(0);
   const latestOptions = useRef(options);
 
   useEffect(() => {
     latestOptions.current = options;
   });
 
-  // `dismissCount` repeats this effect, for a sheet that was reopened while it was closing.
+  // `phaseChangeCount` repeats this effect, for an `isOpen` that changed during a transition.
   useEffect(() => {
     if (isOpen && phase.current === "closed") {
-      phase.current = "open";
+      phase.current = "mounting";
       Keyboard.dismiss();
       modalRef.current?.present();
     } else if (!isOpen && phase.current === "open") {
@@ -37,7 +38,7 @@ export const useSheetPresentation = (options: SheetPresentationOptions): SheetPr
       Keyboard.dismiss();
       modalRef.current?.dismiss();
     }
-  }, [isOpen, dismissCount]);
+  }, [isOpen, phaseChangeCount]);
 
   useEffect(() => {
     if (!isOpen) {
@@ -50,15 +51,23 @@ export const useSheetPresentation = (options: SheetPresentationOptions): SheetPr
     return () => subscription.remove();
   }, [isOpen]);
 
+  // The modal ignores `dismiss` until it has mounted, which its first movement proves.
+  const handleMove = (): void => {
+    if (phase.current === "mounting") {
+      phase.current = "open";
+      setPhaseChangeCount((count) => count + 1);
+    }
+  };
+
   const handleDismiss = (): void => {
-    const wasSwipedAway = phase.current === "open";
+    const wasSwipedAway = phase.current !== "closing";
     phase.current = "closed";
     if (wasSwipedAway) {
       latestOptions.current.onClose();
     }
-    setDismissCount((count) => count + 1);
+    setPhaseChangeCount((count) => count + 1);
     latestOptions.current.onDismissed?.();
   };
 
-  return { modalRef, handleDismiss };
+  return { modalRef, handleMove, handleDismiss };
 };
