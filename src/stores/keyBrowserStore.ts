@@ -83,7 +83,8 @@ const applyKeyEvent = (
   } else {
     search.updateList((list) => list.remove(event.name));
   }
-  if (search.list.size !== previousSize) {
+  // A key outside the list changes the total too.
+  if (search.list.size !== previousSize || !search.list.has(event.name)) {
     void search.updateTotalKeyCount();
   }
 };

@@ -25,6 +25,15 @@ describe("a change made in Key detail", () => {
     expect(getNames()).toEqual(["user:1", "user:2", "user:3"]);
   });
 
+  it("counts a created key that does not match the pattern in the total", async () => {
+    const { keyEvents, getState, searchPattern } = await openBrowser();
+    await searchPattern("user:*");
+    await setKeys("order:1");
+    keyEvents.emit(toChangedEvent("order:1"));
+    await waitUntil(() => getState().totalKeyCount !== 3);
+    expect(getState().totalKeyCount).toBe(4);
+  });
+
   it("updates the expiry in the key's row", async () => {
     const { keyEvents, getState } = await openBrowser();
     keyEvents.emit(toChangedEvent("user:2", 1234));
