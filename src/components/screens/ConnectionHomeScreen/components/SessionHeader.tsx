@@ -4,7 +4,7 @@ import Database from "lucide-react-native/icons/database";
 import Unplug from "lucide-react-native/icons/unplug";
 import { type ReactElement, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View, useWindowDimensions } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { ConnectionTile } from "components/ConnectionTile";
 import { BackButton } from "components/layout/ScreenHeader";
@@ -16,17 +16,16 @@ import { Text } from "components/ui/Text";
 import type { HomeTabParams } from "config/routes";
 import { formatLatency } from "helpers/format";
 import { useAppNavigation } from "hooks/useAppNavigation";
+import { useIsCompactWidth } from "hooks/useIsCompactWidth";
 import { useConnection, useSessionStatus, useSessionStores } from "hooks/useSession";
 
 import { DatabaseSheet } from "./DatabaseSheet";
 import { SessionSwitcherSheet } from "./SessionSwitcherSheet";
 
-/** Below this width, in points at the default font size, the DB chip drops its icon to leave room for the name. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 const SessionSummary = ({ onPress }: { onPress: () => void }): ReactElement => {
   const { t } = useTranslation();
   const connection = useConnection();
+  const isCompactWidth = useIsCompactWidth();
   const { state, latencyMs } = useSessionStatus((status) => status);
   const stateText = t(`common.sessionStates.${state}`);
   const statusText =
@@ -41,7 +40,11 @@ const SessionSummary = ({ onPress }: { onPress: () => void }): ReactElement => {
       onPress={onPress}
       className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-60"
     >
-      <ConnectionTile connection={connection} size="small" />
+      {isCompactWidth ? (
+        <View className={`-mr-1 h-9 w-1.5 rounded-full bg-${connection.color}-solid`} />
+      ) : (
+        <ConnectionTile connection={connection} size="small" />
+      )}
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
           <Text variant="bodyStrong" numberOfLines={1} className="shrink">
@@ -71,7 +74,7 @@ export const SessionHeader = ({ activeTab }: { activeTab: keyof HomeTabParams })
   const navigation = useAppNavigation();
   // The container reaches the innermost stack, so that Back closes an open key first.
   const container = useContext(NavigationContainerRefContext);
-  const { width, fontScale } = useWindowDimensions();
+  const isCompactWidth = useIsCompactWidth();
   const { session } = useSessionStores();
   const { state, currentDb } = useSessionStatus((status) => status);
   const [openSheet, setOpenSheet] = useState<"sessions" | "databases">();
@@ -87,12 +90,12 @@ export const SessionHeader = ({ activeTab }: { activeTab: keyof HomeTabParams })
       <BackButton onPress={() => container?.goBack()} />
       <SessionSummary onPress={() => setOpenSheet("sessions")} />
       <Chip
-        icon={width / fontScale < MIN_WIDTH_FOR_ICON ? undefined : Database}
+        icon={isCompactWidth ? undefined : Database}
         label={t("common.database", { index: currentDb })}
         accessibleName={t("home.databases.open", { index: currentDb })}
         isDisabled={state !== "connected"}
         onPress={() => setOpenSheet("databases")}
-        className="ml-2"
+        className="ml-1"
       />
       <IconButton icon={Unplug} label={t("home.disconnect")} onPress={disconnectSession} />
       <SessionSwitcherSheet

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useIsCompactWidth } from "components/screens/KeyBrowserScreen/hooks/useIsCompactWidth";
 import {
   useKeyBrowser,
   useKeyBrowserState,
@@ -12,6 +11,7 @@ import {
 import { Chip } from "components/ui/Chip";
 import { IconButton } from "components/ui/IconButton";
 import { Text } from "components/ui/Text";
+import { useIsCompactWidth } from "hooks/useIsCompactWidth";
 import { useConnection } from "hooks/useSession";
 import { selectIsFiltered } from "stores/keyBrowserStore";
 

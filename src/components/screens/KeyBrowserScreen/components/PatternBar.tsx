@@ -5,7 +5,6 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useIsCompactWidth } from "components/screens/KeyBrowserScreen/hooks/useIsCompactWidth";
 import {
   useKeyBrowser,
   useKeyBrowserState,
@@ -13,6 +12,7 @@ import {
 import { IconButton } from "components/ui/IconButton";
 import { SearchField } from "components/ui/SearchField";
 import { useAppNavigation } from "hooks/useAppNavigation";
+import { useIsCompactWidth } from "hooks/useIsCompactWidth";
 import { useConnection, useIsConnected } from "hooks/useSession";
 import { DEFAULT_PATTERN } from "stores/keyBrowserStore";
 
