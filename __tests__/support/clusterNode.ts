@@ -1,18 +1,16 @@
+import { randomInt } from "node:crypto";
+
 import { runLine } from "__tests__/support/runLine";
 import { waitUntil } from "__tests__/support/waitUntil";
-import { findFreePort } from "dev/servers/processes";
 import { startRedisServer } from "dev/servers/redisServer";
 import { expectBytes } from "redis/reply";
 
-/** A node also listens on its port plus 10,000. */
-const MAX_NODE_PORT = 55_535;
+/** A node also listens on its port plus 10,000. Both stay below the ephemeral ports in use. */
+const NODE_PORT_RANGE = [12_000, 22_000] as const;
 const SLOT_COUNT = 16_384;
 
 const startUnassignedNode = async () => {
-  let port = await findFreePort();
-  while (port > MAX_NODE_PORT) {
-    port = await findFreePort();
-  }
+  const port = randomInt(...NODE_PORT_RANGE);
   const server = await startRedisServer({ port, serverArguments: ["--cluster-enabled", "yes"] });
   return { server, client: await server.connectClient() };
 };

@@ -26,7 +26,7 @@ const transport: ErrorTexts<TransportErrorCode> = {
   },
   connectionClosed: {
     title: "Connection lost",
-    message: "The server or the network closed it.",
+    message: "The server or network closed it.",
   },
   aborted: {
     title: "Disconnected",
