@@ -72,3 +72,15 @@ test("connection refused", async ({ app, capture }) => {
   await expect(app.getButton("Retry")).toBeVisible();
   await capture("home-error");
 });
+
+test("render error", async ({ app, page, server, capture }) => {
+  await app.launch([{ ...server, name: "Checkout cache" }]);
+  await page.evaluate(() => {
+    window.previewDevice.adapters.ContextMenu = () => {
+      throw new Error("ContextMenu failed to render");
+    };
+  });
+  await app.selectCardAction("Checkout cache", "Duplicate");
+  await expect(app.getButton("Restart")).toBeVisible();
+  await capture("crash");
+});
