@@ -1,17 +1,12 @@
-import { randomInt } from "node:crypto";
-
 import { runLine } from "__tests__/support/runLine";
 import { waitUntil } from "__tests__/support/waitUntil";
 import { startRedisServer } from "dev/servers/redisServer";
 import { expectBytes } from "redis/reply";
 
-/** A node also listens on its port plus 10,000. Both stay below the ephemeral ports in use. */
-const NODE_PORT_RANGE = [12_000, 22_000] as const;
 const SLOT_COUNT = 16_384;
 
 const startUnassignedNode = async () => {
-  const port = randomInt(...NODE_PORT_RANGE);
-  const server = await startRedisServer({ port, serverArguments: ["--cluster-enabled", "yes"] });
+  const server = await startRedisServer({ serverArguments: ["--cluster-enabled", "yes"] });
   return { server, client: await server.connectClient() };
 };
 

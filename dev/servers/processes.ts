@@ -1,4 +1,6 @@
 import { spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
+import dgram from "node:dgram";
 import { once } from "node:events";
 import net from "node:net";
 
@@ -10,11 +12,32 @@ export const listenOnLoopback = async (server: net.Server, port = 0): Promise<nu
   return (server.address() as net.AddressInfo).port;
 };
 
-export const findFreePort = async (): Promise<number> => {
+/**
+ * Below the ephemeral range, which the kernel assigns to other sockets at any time. So is each port
+ * plus 10,000, on which a cluster node also listens.
+ */
+const SERVER_PORT_RANGE = [12_000, 22_000] as const;
+
+/** Binds UDP `port` until this process exits, as a lock that parallel test processes respect. */
+const reservePort = async (port: number): Promise<void> => {
+  await once(dgram.createSocket("udp4").unref().bind(port, LOOPBACK_HOST), "listening");
   const server = net.createServer();
-  const port = await listenOnLoopback(server);
+  await listenOnLoopback(server, port);
   await once(server.close(), "close");
-  return port;
+};
+
+/** Returns a TCP port on which nothing listens, and which no other call returns. */
+export const findFreePort = async (): Promise<number> => {
+  const port = randomInt(...SERVER_PORT_RANGE);
+  try {
+    await reservePort(port);
+    return port;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== "EADDRINUSE") {
+      throw error;
+    }
+    return findFreePort();
+  }
 };
 
 export interface ServerProcess {
